@@ -1,0 +1,18 @@
+// A field error is `{code, ...values}`, where `code` names a message under `validation`.
+
+/** Trims `text` and removes NUL characters, at which SQLite on iOS truncates bound text. */
+export function normalizeText(text) {
+  return text.replaceAll('\0', '').trim();
+}
+
+export function countCodePoints(text) {
+  return Array.from(text).length;
+}
+
+/** Returns the field error of `text`, or null. Length is in code points, after normalization. */
+export function validateText(text, { maxLength, requiredCode }) {
+  const length = countCodePoints(normalizeText(text));
+  if (length === 0 && requiredCode) return { code: requiredCode };
+  if (length > maxLength) return { code: 'tooLong', maxLength, count: length - maxLength };
+  return null;
+}
