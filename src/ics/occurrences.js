@@ -1,5 +1,5 @@
 // An occurrence is `{event, start, end}`, where `end` is exclusive. Both are instants for a timed
-// event, and wall times at midnight for an all-day event.
+// event, and wall times for an all-day event.
 
 import { MAX_DATE, MIN_DATE, getEpochDay } from '../dates/calendarDate';
 import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_SECOND } from '../dates/timeZone';
@@ -10,24 +10,29 @@ import { assertOccurrenceCount } from './workBudget';
 
 const MIN_TIME = getEpochDay(MIN_DATE) * MILLISECONDS_PER_DAY;
 const MAX_TIME = (getEpochDay(MAX_DATE) + 1) * MILLISECONDS_PER_DAY - MILLISECONDS_PER_SECOND;
+const ONE_DAY = { dayCount: 0, milliseconds: MILLISECONDS_PER_DAY };
 const NO_DURATION = { dayCount: 0, milliseconds: 0 };
 
 /** Converts `value` to the unit of the occurrences of `event`. A floating value is in its zone. */
 function resolveTime(value, event, zones) {
-  if (event.start.isDate) return zones.getNamedDay(value) * MILLISECONDS_PER_DAY;
+  if (event.start.isDate) return zones.getAllDayWallTime(value);
   return zones.getZone(value, zones.getZone(event.start)).toInstant(value.wallTime);
+}
+
+function resolveStart(value, event, zones) {
+  const time = resolveTime(value, event, zones);
+  return event.start.isDate ? getWallDay(time) * MILLISECONDS_PER_DAY : time;
 }
 
 /** `period` is the event itself or one of its RDATE periods. */
 function getDuration({ start, end, duration }, event, zones) {
-  if (!end) return duration ?? NO_DURATION;
-  // An all-day event that ends at a time of day, such as 23:59:59, covers that day.
-  const endTime = event.start.isDate && !end.isUtc ? end.wallTime : resolveTime(end, event, zones);
-  return { dayCount: 0, milliseconds: endTime - resolveTime(start, event, zones) };
+  if (!end) return duration ?? (event.start.isDate ? ONE_DAY : NO_DURATION);
+  const milliseconds = resolveTime(end, event, zones) - resolveStart(start, event, zones);
+  return { dayCount: 0, milliseconds };
 }
 
 function createOccurrence(event, startValue, duration, zones) {
-  const start = resolveTime(startValue, event, zones);
+  const start = resolveStart(startValue, event, zones);
   if (start < MIN_TIME || start > MAX_TIME) throw new InvalidValueError('instant', start);
 
   let end = start;
@@ -50,7 +55,7 @@ function getLastWallTime(until, { start }, { range, zones }) {
 
   let lastWallTime = until.wallTime;
   if (start.isDate || until.isDate) {
-    lastWallTime = (zones.getNamedDay(until) + 1) * MILLISECONDS_PER_DAY - 1;
+    lastWallTime = (getWallDay(zones.getAllDayWallTime(until)) + 1) * MILLISECONDS_PER_DAY - 1;
   } else if (until.isUtc) {
     lastWallTime += zones.getZone(start).getOffset(until.wallTime);
   }
@@ -82,10 +87,10 @@ function listPeriods(event, context) {
 function resolvePeriods(event, periods, excludedStarts, { zones, budget }) {
   budget.consumeSteps(excludedStarts.length);
   const excludedDays = new Set();
-  const skippedTimes = new Set();
+  const skippedStarts = new Set();
   for (const value of excludedStarts) {
     if (value.isDate) excludedDays.add(getWallDay(value.wallTime));
-    else skippedTimes.add(resolveTime(value, event, zones));
+    else skippedStarts.add(resolveStart(value, event, zones));
   }
 
   const eventDuration = getDuration(event, event, zones);
@@ -95,8 +100,8 @@ function resolvePeriods(event, periods, excludedStarts, { zones, budget }) {
     const duration =
       period.end || period.duration ? getDuration(period, event, zones) : eventDuration;
     const occurrence = createOccurrence(event, period.start, duration, zones);
-    if (!skippedTimes.has(occurrence.start)) occurrences.push(occurrence);
-    skippedTimes.add(occurrence.start);
+    if (!skippedStarts.has(occurrence.start)) occurrences.push(occurrence);
+    skippedStarts.add(occurrence.start);
   }
   return occurrences;
 }

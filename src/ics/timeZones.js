@@ -5,7 +5,7 @@ import { MILLISECONDS_PER_DAY, resolveWallTime } from '../dates/timeZone';
 import { getChildren, getValue } from './components';
 import { findIanaName, findIanaOffsets } from './ianaZones';
 import { findObservedOffsets, readObservances } from './observances';
-import { getWallDay, parseText } from './values';
+import { parseText } from './values';
 
 const OBSERVED_SPAN_LENGTH = 4 * 365 * MILLISECONDS_PER_DAY;
 // Shorter than the time between two offset changes of one zone.
@@ -81,19 +81,19 @@ export function createZoneResolver(calendar, deviceTimeZone, budget) {
   }
 
   /**
-   * Returns the epoch day that `value` names in an all-day series. Exchange writes local midnight,
+   * Returns the wall time that `value` names in an all-day event. Exchange writes local midnight,
    * in UTC for UNTIL, which is the previous UTC day east of Greenwich.
    */
-  function getNamedDay({ wallTime, isUtc }) {
+  function getAllDayWallTime({ wallTime, isUtc }) {
     if (isUtc && wallTime % MILLISECONDS_PER_DAY !== 0) {
       budget.consumeSteps(definedZones.size);
       for (const zone of definedZones.values()) {
         const localTime = wallTime + zone.getOffset(wallTime);
-        if (localTime % MILLISECONDS_PER_DAY === 0) return getWallDay(localTime);
+        if (localTime % MILLISECONDS_PER_DAY === 0) return localTime;
       }
     }
-    return getWallDay(wallTime);
+    return wallTime;
   }
 
-  return { getZone, getNamedDay };
+  return { getZone, getAllDayWallTime };
 }
