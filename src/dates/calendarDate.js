@@ -113,3 +113,15 @@ export function getAnniversary(date, year) {
   const { month, day } = splitDate(date);
   return joinDate(year, month, Math.min(day, getMonthLength(year, month)));
 }
+
+/** Returns `{firstDate, lastDate}` of the month that is `monthOffset` months after that of `date`. */
+export function getMonthRange(date, monthOffset = 0) {
+  const parts = splitDate(date);
+  const monthIndex = parts.year * MONTHS_PER_YEAR + parts.month - 1 + monthOffset;
+  const year = Math.floor(monthIndex / MONTHS_PER_YEAR);
+  const month = (monthIndex % MONTHS_PER_YEAR) + 1;
+  return {
+    firstDate: joinDate(year, month, 1),
+    lastDate: joinDate(year, month, getMonthLength(year, month)),
+  };
+}

@@ -84,3 +84,8 @@ export function getYearProgress(schedule, nextOccurrence) {
   const previousDate = getAnniversary(schedule.date, splitDate(startDate).year - 1);
   return Math.max(0, 1 - dayCount / countDays(previousDate, startDate));
 }
+
+/** `getCountdown` for a single day. */
+export function getDateCountdown(date, today) {
+  return getCountdown({ startDate: date, endDate: date }, today);
+}
