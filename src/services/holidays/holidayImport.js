@@ -10,7 +10,7 @@ export function findHolidaySource(sources, { country, region }) {
   return sources.find((source) => source.country === country && source.region === region);
 }
 
-function findRegion(entry, regionCode) {
+export function findRegion(entry, regionCode) {
   return entry.regions.find(({ code }) => code === regionCode);
 }
 
