@@ -1,0 +1,36 @@
+export default {
+  shown_zero: 'Your own days',
+  shown_one: '{{count}} calendar shown',
+  shown_other: '{{count}} calendars shown',
+  today: 'Today',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  hasEntries: 'has entries',
+  emptyDay: 'Nothing on this day',
+  allDay: 'All day',
+  timeRange: '{{start}}–{{end}}',
+  dateTime: '{{date}}, {{time}}',
+  untitled: 'Untitled event',
+  birthdays: {
+    member: {
+      turns: '{{name}} turns {{age}}',
+      born: '{{name}} is born',
+      birthday: "{{name}}'s birthday",
+    },
+    profile: { turns: 'You turn {{age}}', born: 'You are born' },
+  },
+  sheet: {
+    open: 'Choose calendars',
+    title: 'Calendars',
+    manage: 'Manage calendars',
+    emptyTitle: 'No calendars added',
+    emptyMessage: 'Add public holidays or an ICS feed to see them beside your own days.',
+  },
+  event: {
+    when: 'When',
+    countdown: 'Countdown',
+    calendar: 'Calendar',
+    note: 'Description',
+    readOnly: "Imported events can't be edited. Refreshing their calendar updates them.",
+  },
+};

@@ -1,0 +1,15 @@
+// Hermes has no Intl.PluralRules; without it i18next gets ordinals wrong.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import en from './en';
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // Text components render no markup, so values need no HTML escaping.
+  interpolation: { escapeValue: false },
+});

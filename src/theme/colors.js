@@ -1,0 +1,86 @@
+// A tone is a key of `tints`. It names a text color and the background that goes with it.
+
+export const LIGHT_COLORS = {
+  background: '#F6F4F3',
+  surface: '#FFFFFF',
+  surfaceMuted: '#EEEAE9',
+  surfaceRaised: '#FFFFFF',
+  border: '#E6E0DF',
+  inputBorder: '#8F868B',
+  backdrop: 'rgba(29, 25, 28, 0.5)',
+  text: '#1D191C',
+  textMuted: '#655D62',
+  primary: '#1D191C',
+  onPrimary: '#FFFFFF',
+  switchThumb: '#FFFFFF',
+  switchTrack: '#8C3F6B',
+  accent: '#8C3F6B',
+  danger: '#B3261E',
+  rose: '#B02F4C',
+  amber: '#955200',
+  green: '#1F6F43',
+  blue: '#245FA8',
+  violet: '#6348B0',
+  teal: '#0E6B70',
+  tints: {
+    text: '#EEEAE9',
+    accent: '#F5E6EE',
+    danger: '#FBE9E7',
+    rose: '#FCE7EB',
+    amber: '#FDEED9',
+    green: '#E1F2E7',
+    blue: '#E4EEFB',
+    violet: '#ECE8FA',
+    teal: '#DDF1F1',
+  },
+};
+
+export const DARK_COLORS = {
+  background: '#131114',
+  surface: '#1F1C21',
+  surfaceMuted: '#2B272E',
+  surfaceRaised: '#48424C',
+  border: '#322D35',
+  inputBorder: '#7A727D',
+  backdrop: 'rgba(0, 0, 0, 0.65)',
+  text: '#F4F0F2',
+  textMuted: '#ABA2A9',
+  primary: '#F4F0F2',
+  onPrimary: '#1D191C',
+  switchThumb: '#FFFFFF',
+  switchTrack: '#C26A9C',
+  accent: '#E7A3C8',
+  danger: '#FFB4AB',
+  rose: '#FF9DB0',
+  amber: '#F7BC6E',
+  green: '#84D6A4',
+  blue: '#96C1F9',
+  violet: '#BFAEF9',
+  teal: '#7AD3D6',
+  tints: {
+    text: '#2B272E',
+    accent: '#3A2533',
+    danger: '#40211F',
+    rose: '#3E232B',
+    amber: '#3B2D1B',
+    green: '#1E3328',
+    blue: '#1F2D41',
+    violet: '#2D2745',
+    teal: '#1A3335',
+  },
+};
+
+export const GRADIENTS = {
+  default: ['#1D191C', '#7A3560'],
+  celebration: ['#7A3560', '#A83E2A'],
+};
+
+/** Colors on the gradient card, which is the same in both schemes. */
+export const GRADIENT_COLORS = {
+  onGradient: '#FFFFFF',
+  onGradientMuted: '#EAD9E3',
+  gradientHighlight: '#FFC08F',
+  gradientOverlay: 'rgba(255, 255, 255, 0.14)',
+  gradientTrack: 'rgba(255, 255, 255, 0.25)',
+  onInverse: '#1D191C',
+};
