@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+import { listDirectoryEntries, refreshDirectory } from '../services/holidays/holidayDirectory';
+import { useServiceContext } from './useServiceContext';
+import { useServiceMutation } from './useServiceMutation';
+
+const DIRECTORY_QUERY_KEY = ['holidayDirectory'];
+
+export function useHolidayDirectory({ select } = {}) {
+  const context = useServiceContext();
+  return useQuery({
+    queryKey: DIRECTORY_QUERY_KEY,
+    queryFn: () => listDirectoryEntries(context),
+    select,
+  });
+}
+
+/** The data is null if the directory has no `country`. */
+export function useDirectoryEntry(country) {
+  return useHolidayDirectory({
+    select: (entries) => entries.find((entry) => entry.country === country) ?? null,
+  });
+}
+
+export function useRefreshDirectory() {
+  return useServiceMutation(refreshDirectory, DIRECTORY_QUERY_KEY);
+}
