@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getYearProgress } from '../../dates/occurrence';
+import { formatCountdown } from '../../i18n/phrases';
+import AppText from './AppText';
+import Icon from './Icon';
+import YearProgressRing from './YearProgressRing';
+
+export const SMALL_RING_SIZE = 122;
+
+// The `long` variant is for day counts of four digits or more.
+const SMALL_RING = { size: SMALL_RING_SIZE, short: 'title', long: 'value', word: 'value' };
+const LARGE_RING = { size: 180, short: 'display', long: 'title', word: 'title' };
+const MAX_SHORT_DAY_COUNT = 999;
+const ICONS_BY_STATUS = { today: 'sparkles', ongoing: 'sunny' };
+
+/** The year ring with the countdown of `occurrence`, from `getNextOccurrence`, in its center. */
+export default function CountdownRing({ schedule, occurrence, isLarge = false }) {
+  const { t } = useTranslation();
+  const { status, dayCount } = occurrence;
+  const ring = isLarge ? LARGE_RING : SMALL_RING;
+  // The ring has a fixed size, so its text does too; the card repeats the date in scalable text.
+  const textProps = { color: 'onGradient', allowFontScaling: false };
+
+  return (
+    <View accessible aria-label={formatCountdown(t, occurrence)}>
+      <YearProgressRing progress={getYearProgress(schedule, occurrence)} size={ring.size}>
+        {dayCount === 0 ? (
+          <>
+            <Icon name={ICONS_BY_STATUS[status]} size={ring.size / 4.5} color="gradientHighlight" />
+            <AppText variant={ring.word} {...textProps}>
+              {formatCountdown(t, occurrence)}
+            </AppText>
+          </>
+        ) : (
+          <>
+            <AppText
+              variant={dayCount > MAX_SHORT_DAY_COUNT ? ring.long : ring.short}
+              {...textProps}
+            >
+              {t('common.number', { count: dayCount })}
+            </AppText>
+            <AppText variant="caption" {...textProps} color="onGradientMuted">
+              {t(`countdown.ringUnit.${status}`, { count: dayCount })}
+            </AppText>
+          </>
+        )}
+      </YearProgressRing>
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+const MIN_SIDE_BY_SIDE_WIDTH = 300;
+
+/** Places `ring` beside `children`, or below them when large text needs the whole width. */
+export default function RingSplit({ ring, children }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  return (
+    <View style={isStacked ? styles.stack : styles.row}>
+      <View style={!isStacked && styles.rowText}>{children}</View>
+      <View style={styles.ring}>{ring}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: 16 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  rowText: { flex: 1 },
+  ring: { alignSelf: 'center', margin: -2 },
+});
