@@ -50,7 +50,15 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.config.js', 'dev/*.config.js', '**/*.mjs', 'tests/**', 'e2e/**', 'bench/**'],
+    files: [
+      '*.config.js',
+      'dev/*.config.js',
+      'plugins/**',
+      '**/*.mjs',
+      'tests/**',
+      'e2e/**',
+      'bench/**',
+    ],
     languageOptions: { globals: globals.node },
   },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },
