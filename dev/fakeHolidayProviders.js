@@ -72,9 +72,17 @@ function listPublicHolidays(year, country, region) {
   ];
 }
 
-function createFakeProvider(listHolidays) {
+function waitForDelay(delay, signal) {
+  return new Promise((resolve) => {
+    setTimeout(resolve, delay);
+    signal?.addEventListener('abort', resolve);
+  });
+}
+
+function createFakeProvider(listHolidays, delay) {
   return {
     async fetch(country, region, year, { signal } = {}) {
+      if (delay > 0) await waitForDelay(delay, signal);
       if (signal?.aborted) throw new FetchError('cancelled');
       if (year < FIRST_YEAR || year > LAST_YEAR) throw new FetchError('yearUnavailable');
       return sortBy(listHolidays(year, country, region), 'date');
@@ -93,9 +101,9 @@ async function listCountries() {
 }
 
 /** Returns stand-ins for `createHolidayProviders` that cover 2021 to 2029 without a network. */
-export function createFakeHolidayProviders() {
+export function createFakeHolidayProviders({ delay = 0 } = {}) {
   return {
-    enrico: { ...createFakeProvider(listPublicHolidays), listCountries },
-    govuk: createFakeProvider(listBankHolidays),
+    enrico: { ...createFakeProvider(listPublicHolidays, delay), listCountries },
+    govuk: createFakeProvider(listBankHolidays, delay),
   };
 }
