@@ -44,6 +44,6 @@ export function formatTurningAge(t, { yearCount, status }) {
 }
 
 export function formatFieldError(t, error) {
-  const monthName = error.month && t(`dates.months.${error.month - 1}`);
+  const monthName = error.month && t('dates.months', { returnObjects: true })[error.month - 1];
   return t(`validation.${error.code}`, { ...error, monthName });
 }

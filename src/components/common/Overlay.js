@@ -26,7 +26,11 @@ export default function Overlay({ onClose, children }) {
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-        <View onAccessibilityEscape={onClose} style={[styles.layer, { marginTop: insets.top }]}>
+        <View
+          testID="overlay"
+          onAccessibilityEscape={onClose}
+          style={[styles.layer, { marginTop: insets.top }]}
+        >
           {children}
         </View>
       </KeyboardAvoidingView>

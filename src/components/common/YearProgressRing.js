@@ -14,7 +14,9 @@ function useEntryAnimation() {
   const [entryValue] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
+    let isMounted = true;
     AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) => {
+      if (!isMounted) return;
       Animated.timing(entryValue, {
         toValue: 1,
         duration: isMotionReduced ? 0 : FILL_DURATION_MS,
@@ -22,6 +24,9 @@ function useEntryAnimation() {
         useNativeDriver: true,
       }).start();
     });
+    return () => {
+      isMounted = false;
+    };
   }, [entryValue]);
 
   return entryValue;
@@ -48,27 +53,31 @@ const RingDots = memo(function RingDots({ progress, size }) {
     outputRange: ['0deg', `${progress * 360}deg`],
   });
 
-  function renderDot(index) {
-    const position = getDotPosition(index, size);
-    if (index >= filledCount) return <View key={index} style={[styles.dot, position]} />;
+  function getFillStyle(index) {
     const opacity = entryValue.interpolate({
       inputRange: [index / filledCount, (index + 1) / filledCount],
       outputRange: [UNFILLED_OPACITY, 1],
       extrapolate: 'clamp',
     });
-    return (
-      <Animated.View key={index} style={[styles.dot, styles.filledDot, position, { opacity }]} />
-    );
+    return { opacity, backgroundColor: GRADIENT_COLORS.gradientHighlight };
   }
 
+  // Every animated view stays mounted: the native driver throws if one has just been removed.
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      {range(DOT_COUNT).map(renderDot)}
-      {progress < 1 && (
-        <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}>
-          <View style={styles.marker} />
-        </Animated.View>
-      )}
+      {range(DOT_COUNT).map((index) => (
+        <Animated.View
+          key={index}
+          style={[
+            styles.dot,
+            getDotPosition(index, size),
+            index < filledCount && getFillStyle(index),
+          ]}
+        />
+      ))}
+      <Animated.View style={[StyleSheet.absoluteFill, { transform: [{ rotate }] }]}>
+        {progress < 1 && <View style={styles.marker} />}
+      </Animated.View>
     </View>
   );
 });
@@ -90,7 +99,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     backgroundColor: GRADIENT_COLORS.gradientTrack,
   },
-  filledDot: { backgroundColor: GRADIENT_COLORS.gradientHighlight },
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,

@@ -18,17 +18,14 @@ import DirectoryRow from './DirectoryRow';
 import { openCountry } from './holidayRoutes';
 import ProviderCredits from './ProviderCredits';
 
-// Abbreviations that people search for and that are not ISO codes.
-const SEARCH_ALIASES = { gbr: 'UK Great Britain' };
+// Names that people search for and that are neither the listed name nor an ISO code.
+const SEARCH_ALIASES = {
+  gbr: 'UK Great Britain England Wales Scotland Northern Ireland',
+  nld: 'Holland',
+};
 
-function getCountrySearchText({ name, country, alpha2, regions }) {
-  return [
-    name,
-    country,
-    alpha2,
-    SEARCH_ALIASES[country],
-    ...regions.map((region) => region.name),
-  ].join('\n');
+function getCountrySearchText({ name, country, alpha2 }) {
+  return [name, country, alpha2, SEARCH_ALIASES[country]].join(' ');
 }
 
 function RefreshStatus({ mutation }) {

@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,15 +13,13 @@ import TextField from '../common/TextField';
 
 function DeleteAllDialog({ onClose }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const deleteAllData = useDeleteAllData();
   const [typedText, setTypedText] = useState('');
   const keyword = t('settings.deleteAll.keyword');
 
   function handleDeleted() {
     onClose();
-    // New tab screens hold no search text or filter from before.
-    navigation.reset({ index: 0, routes: [{ name: '(tabs)' }] });
+    router.dismissTo('/');
   }
 
   return (

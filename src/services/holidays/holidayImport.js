@@ -14,7 +14,7 @@ export function findRegion(entry, regionCode) {
   return entry.regions.find(({ code }) => code === regionCode);
 }
 
-function validateRegion(entry, regionCode) {
+export function validateRegion(entry, regionCode) {
   if (regionCode === null) return entry.regionRequired ? { code: 'regionRequired' } : null;
   return findRegion(entry, regionCode) ? null : { code: 'unsupportedRegion' };
 }

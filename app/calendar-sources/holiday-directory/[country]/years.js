@@ -4,12 +4,12 @@ import StackScreen from '../../../../src/components/common/StackScreen';
 import HolidayImportForm from '../../../../src/components/holidays/HolidayImportForm';
 import { combineQueries } from '../../../../src/hooks/combineQueries';
 import { useCalendarSources } from '../../../../src/hooks/useCalendarSources';
-import { useDirectoryEntry } from '../../../../src/hooks/useHolidayDirectory';
+import { useImportableEntry } from '../../../../src/hooks/useHolidayDirectory';
 
 export default function HolidayYearsScreen() {
   const { country, region = null } = useLocalSearchParams();
   const query = combineQueries({
-    entry: useDirectoryEntry(country),
+    entry: useImportableEntry(country, region),
     sources: useCalendarSources(),
   });
 
