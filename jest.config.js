@@ -7,6 +7,7 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/{screens,acceptance}/**/*.test.js'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setupScreenTests.js'],
+    transform: { '\\.mjs$': 'babel-jest' },
     modulePathIgnorePatterns: IGNORED_MODULE_PATHS,
   };
 }
