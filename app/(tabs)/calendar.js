@@ -43,6 +43,7 @@ export default function CalendarScreen() {
       title={t('common.tabs.calendar')}
       subtitle={t('calendar.shown', { count: shownCount })}
       actions={actions}
+      // The month view scrolls itself; the failure state does not.
       isScrollable={recordsQuery.isError}
     >
       <QueryBoundary query={recordsQuery}>

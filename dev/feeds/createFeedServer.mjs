@@ -1,4 +1,5 @@
 import { gzipSync } from 'node:zlib';
+import memoize from 'lodash/memoize.js';
 import { generateFeed } from './generateFeed.mjs';
 import { listenOnLoopback } from './listenOnLoopback.mjs';
 import {
@@ -29,6 +30,9 @@ function sendSlowCalendar(response, { today, delay = DEFAULT_DELAY_MILLISECONDS 
   response.on('close', () => clearTimeout(timer));
 }
 
+// Generating takes longer than parsing, and would dominate the import benchmark.
+const generateFeedOnce = memoize(generateFeed, JSON.stringify);
+
 function parseCount(text) {
   const count = Number(text);
   if (!Number.isInteger(count) || count < 0 || count > MAX_GENERATED_COUNT) {
@@ -43,7 +47,7 @@ const HANDLERS_BY_PATH = {
   '/unreadable.ics': (response, { today }) =>
     sendCalendar(response, createPartlyUnreadableFeed(today)),
   '/generated.ics': (response, { today, kind = 'timed', count = 500 }) =>
-    sendCalendar(response, generateFeed({ kind, eventCount: parseCount(count), today })),
+    sendCalendar(response, generateFeedOnce({ kind, eventCount: parseCount(count), today })),
   '/daily-rules.ics': (response, { today, count = 10 }) =>
     sendCalendar(response, createDailyRuleFeed(today, parseCount(count))),
   '/slow.ics': sendSlowCalendar,

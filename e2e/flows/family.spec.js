@@ -6,16 +6,15 @@ import {
   openPreview,
   pressButton,
   swipeLeft,
+  typeKeys,
 } from '../support/preview';
-
-const KEY_DELAY_MS = 25;
 
 /** Fills the editor from its focused Name input, with the keyboard alone. */
 async function typeMember(page, name, dateDigits) {
   await expect(getInput(page, 'Name')).toBeFocused();
   await page.keyboard.type(name);
   await page.keyboard.press('Enter');
-  await page.keyboard.type(dateDigits, { delay: KEY_DELAY_MS });
+  await typeKeys(page, dateDigits);
 }
 
 test('adds a 1953 birthday with two taps and typing', async ({ page }) => {

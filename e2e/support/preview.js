@@ -1,5 +1,5 @@
-export const TODAY = '2027-01-10';
-export const FEED_ORIGIN = 'http://127.0.0.1:8790';
+const TODAY = '2027-01-10';
+const FEED_ORIGIN = 'http://127.0.0.1:8790';
 
 /** Opens `path` of the preview with the dev entry point's `parameters`. */
 export async function openPreview(page, path, parameters = {}) {
@@ -43,11 +43,19 @@ export async function openTab(page, name) {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
+/** The preview selects the text of a newly focused input in a timer, which must run between keys. */
+export async function typeKeys(page, text) {
+  for (const key of text) {
+    await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+    await page.keyboard.type(key);
+  }
+}
+
 /** Types `digits`, such as '14031941', from the Day input of the date field `label`. */
 export async function typeDate(page, label, digits) {
   await getInput(page, `${label}, Day`).focus();
   await page.keyboard.press('ControlOrMeta+A');
-  await page.keyboard.type(digits, { delay: 25 });
+  await typeKeys(page, digits);
 }
 
 export async function previewFeed(page, path) {

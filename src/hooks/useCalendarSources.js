@@ -28,16 +28,21 @@ export function useCalendarSources() {
   });
 }
 
+/** A failed fetch is stored as the status of its source, so this reloads after a failure too. */
+function useFetchMutation(options) {
+  const queryClient = useQueryClient();
+  const onSettled = () => queryClient.invalidateQueries({ queryKey: CALENDAR_QUERY_KEY });
+  return useMutation({ ...options, onSettled });
+}
+
 /** `isRefreshing` also covers a refresh that an earlier mount of the screen started. */
 export function useRefreshSource(sourceId) {
   const context = useServiceContext();
-  const queryClient = useQueryClient();
   const isOffline = useIsOffline();
   const mutationKey = [...CALENDAR_QUERY_KEY, 'refresh', sourceId];
-  const mutation = useMutation({
+  const mutation = useFetchMutation({
     mutationKey,
     mutationFn: () => refreshSource(context, sourceId, { isOffline }),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: CALENDAR_QUERY_KEY }),
   });
   const isRefreshing = useIsMutating({ mutationKey }) > 0;
   return { isRefreshing, result: mutation.data, startRefresh: () => mutation.mutate() };
@@ -53,9 +58,10 @@ export function useImportFeed() {
 }
 
 export function useImportHolidays() {
-  return useCalendarMutation((context, { selection, signal }) =>
-    importHolidays(context, selection, { signal }),
-  );
+  const context = useServiceContext();
+  return useFetchMutation({
+    mutationFn: ({ selection, signal }) => importHolidays(context, selection, { signal }),
+  });
 }
 
 export function useRenameSource() {

@@ -8,7 +8,7 @@ export function useServiceMutation(serviceFunction, queryKey) {
   return useMutation({
     mutationFn: (variables) => serviceFunction(context, variables),
     // Not awaited, so that a screen leaves a deleted record before the reload drops it.
-    onSettled: () => {
+    onSuccess: () => {
       queryClient.invalidateQueries({ queryKey });
     },
   });

@@ -17,7 +17,7 @@ export function createDateFormatter({ t, dateOrder, uses24HourClock, today }) {
     const weekday = getWeekday(date);
     return t(`dates.patterns.${dateOrder}.${style}`, {
       date,
-      year,
+      year: String(year).padStart(4, '0'),
       day,
       month: monthNames[month - 1],
       shortMonth: shortMonthNames[month - 1],

@@ -6,7 +6,7 @@ export function normalizeText(text) {
   return text.replaceAll('\0', '').trim();
 }
 
-export function countCodePoints(text) {
+function countCodePoints(text) {
   return Array.from(text).length;
 }
 

@@ -10,7 +10,9 @@ const BOLD = 'WorkSans_700Bold';
 
 export const TEXT_VARIANTS = {
   display: { fontFamily: BOLD, fontSize: 60, lineHeight: 64, letterSpacing: -2 },
+  displaySmall: { fontFamily: BOLD, fontSize: 40, lineHeight: 48, letterSpacing: -1 },
   title: { fontFamily: BOLD, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
+  titleSmall: { fontFamily: BOLD, fontSize: 24, lineHeight: 30, letterSpacing: -0.5 },
   value: { fontFamily: BOLD, fontSize: 20, lineHeight: 26 },
   heading: { fontFamily: SEMI_BOLD, fontSize: 18, lineHeight: 24 },
   body: { fontFamily: REGULAR, fontSize: 16, lineHeight: 22 },
@@ -31,4 +33,11 @@ export const TEXT_VARIANTS = {
 };
 
 /** Limits on the system font scale for variants that are already large or have a fixed width. */
-export const MAX_FONT_SCALES = { display: 1.2, title: 1.4, tab: 1.2, tabStrong: 1.2 };
+export const MAX_FONT_SCALES = {
+  display: 1.2,
+  displaySmall: 1.2,
+  title: 1.4,
+  titleSmall: 1.6,
+  tab: 1.2,
+  tabStrong: 1.2,
+};

@@ -165,7 +165,7 @@ test('11. Delete family member', async () => {
   await pressButton('Edit');
   await pressButton('Delete');
   await pressButton('Delete');
-  expect(screen.getByText('Never miss a family birthday')).toBeOnTheScreen();
+  expect(screen.getByText('Whose birthday is next?')).toBeOnTheScreen();
   await openTab('Calendar');
 
   expect(screen.queryByTestId('dot-2027-01-13-rose')).toBeNull();

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getAge, getNextBirthday } from '../../src/dates/age';
 import { addDays } from '../../src/dates/calendarDate';
 import { PROPERTY_OPTIONS, createDateArbitrary } from '../support/arbitraries';

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { buildSync } from 'esbuild';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getAge, getNextBirthday } from '../../src/dates/age';
 import { PROPERTY_OPTIONS, createDateArbitrary } from '../support/arbitraries';
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { renderApp } from '../support/renderApp';
+import { flushUpdates, renderApp } from '../support/renderApp';
 import { getInput, getTypedDate, pickNativeDate, typeDate, typeText } from '../support/userActions';
 
 test('spells out the date that it has read', async () => {
@@ -44,12 +44,23 @@ test('shows no error while the year is being typed', async () => {
   expect(screen.queryByText('Enter all four digits of the year.')).toBeNull();
 });
 
+test('shows no error while the focus moves to the next input', async () => {
+  await renderApp('/my-birthday');
+
+  fireEvent(getInput('Birth date, Day'), 'focus');
+  typeText('Birth date, Day', '02');
+  fireEvent(getInput('Birth date, Day'), 'blur');
+
+  expect(screen.queryByText('Enter the month.')).toBeNull();
+});
+
 test('asks for four digits when a short year is left', async () => {
   await renderApp('/my-birthday');
 
   fireEvent(getInput('Birth date, Year'), 'focus');
   typeDate('Birth date', '48-06-02');
   fireEvent(getInput('Birth date, Year'), 'blur');
+  await flushUpdates();
 
   expect(screen.getByText('Enter all four digits of the year.')).toBeOnTheScreen();
 });

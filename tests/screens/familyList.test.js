@@ -104,7 +104,7 @@ test('deletes a member without a swipe, after asking', async () => {
   await requestRowDeletion(/^Theo, /);
   await pressButton('Delete');
 
-  expect(screen.getByText('Never miss a family birthday')).toBeOnTheScreen();
+  expect(screen.getByText('Whose birthday is next?')).toBeOnTheScreen();
 });
 
 test('keeps a member whose deletion is cancelled', async () => {

@@ -31,7 +31,7 @@ test('shows no empty state while records load', async () => {
   await renderApp('/family', { records: RECORDS, device: { fault: 'slow' } });
 
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
-  expect(screen.queryByText('Never miss a family birthday')).toBeNull();
+  expect(screen.queryByText('Whose birthday is next?')).toBeNull();
 });
 
 test('opens the same records on Retry after the database failed to open', async () => {

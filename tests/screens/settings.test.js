@@ -75,7 +75,7 @@ test.each([
   ['Home', 'How old are you, to the day?'],
   ['Home', 'Nothing to count down to yet'],
   ['Important Days', 'No important days yet'],
-  ['Family', 'Never miss a family birthday'],
+  ['Family', 'Whose birthday is next?'],
   ['Calendar', 'Your own days'],
   ['Calendar', 'Nothing on this day'],
 ])('after "Delete all data", the visited tab %s reads "%s"', async (tabName, expectedText) => {

@@ -21,6 +21,16 @@ describe('age calculator', () => {
     expect(screen.getByLabelText('31 years 0 months 29 days')).toBeOnTheScreen();
   });
 
+  test('does not call a birthday on another date "today"', async () => {
+    await renderApp('/tools/age');
+
+    typeDate('Birth date', '1990-05-10');
+    typeDate('Age on', '2030-05-10');
+
+    expect(screen.getByText('turns 40')).toBeOnTheScreen();
+    expect(screen.queryByText(/today/i)).toBeNull();
+  });
+
   test('handles the whole range of years', async () => {
     await renderApp('/tools/age');
 

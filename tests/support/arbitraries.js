@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatEpochDay, getEpochDay } from '../../src/dates/calendarDate';
 
 export const PROPERTY_OPTIONS = { seed: 20_270_110, numRuns: 1000 };

@@ -13,7 +13,7 @@ export function createCalendarContext(overrides) {
 }
 
 /** `start` decides whether the event is all-day. */
-export function createEvent({ start, end = null, title = 'Event', uid = title, note = null }) {
+function createEvent({ start, end = null, title = 'Event', uid = title, note = null }) {
   return { uid, title, start, end, allDay: !start.includes('T'), note };
 }
 

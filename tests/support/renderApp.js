@@ -32,7 +32,7 @@ function createFakeHttpClient(feeds) {
 
 /** Lets queries, mutations and navigation finish. */
 export function flushUpdates() {
-  return act(() => jest.advanceTimersByTimeAsync(50));
+  return act(() => jest.advanceTimersByTimeAsync(100));
 }
 
 /**

@@ -7,7 +7,7 @@ export function createFixedClock({ today = DEFAULT_TODAY, timeZone = 'UTC' } = {
   return { getNow: () => Date.parse(`${today}T12:00:00Z`), getTimeZone: () => timeZone };
 }
 
-export function createIdSequence() {
+function createIdSequence() {
   let idCount = 0;
   return function createId() {
     idCount += 1;

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { getAge, getBirthdaySchedule } from '../../dates/age';
 import { getNextOccurrence } from '../../dates/occurrence';
 import { useDateFormatter } from '../../hooks/usePreferences';
-import { formatAge, formatMonthsAndDays } from '../../i18n/phrases';
+import { useToday } from '../../hooks/useToday';
+import { formatAge, formatMonthsAndDays, formatTurningAge } from '../../i18n/phrases';
+import { useIsCompact } from '../../theme/useIsCompact';
 import AppText from '../common/AppText';
 import CountdownRing from '../common/CountdownRing';
 import GradientCard, {
@@ -13,20 +15,27 @@ import GradientCard, {
   GradientStat,
 } from '../common/GradientCard';
 import RingSplit from '../common/RingSplit';
+import { toReferenceCountdown } from './referenceCountdown';
 
 function formatTurningLabel(t, subject, { status, yearCount }) {
-  if (yearCount === 0) return t(status === 'today' ? 'age.bornToday' : 'age.born');
+  if (yearCount === 0) return formatTurningAge(t, { status, yearCount });
   return t(`age.${subject}.${status === 'today' ? 'turnsToday' : 'turns'}`, { age: yearCount });
 }
 
 /** The age on `referenceDate` and the next birthday. `subject` is 'own' or 'other'. */
 export default function AgeCard({ birthDate, referenceDate, subject, title }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const today = useToday();
   const { formatNearDate } = useDateFormatter();
   const age = getAge(birthDate, referenceDate);
   const schedule = getBirthdaySchedule({ birthDate });
-  const occurrence = getNextOccurrence(schedule, referenceDate);
-  const isBirthday = occurrence.status === 'today';
+  const occurrence = toReferenceCountdown(
+    getNextOccurrence(schedule, referenceDate),
+    referenceDate,
+    today,
+  );
+  const isBirthday = occurrence.dayCount === 0;
 
   return (
     <GradientCard isCelebrating={isBirthday}>
@@ -36,7 +45,9 @@ export default function AgeCard({ birthDate, referenceDate, subject, title }) {
         </GradientOverline>
         <View accessible aria-label={formatAge(t, age)}>
           <GradientFigure value={age.years} unit={t('dates.units.years', { count: age.years })} />
-          <AppText color="onGradientMuted">{formatMonthsAndDays(t, age)}</AppText>
+          <AppText variant={isCompact ? 'label' : 'body'} color="onGradientMuted">
+            {formatMonthsAndDays(t, age)}
+          </AppText>
         </View>
       </RingSplit>
       <GradientDivider />

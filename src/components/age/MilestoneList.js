@@ -2,15 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { listNextMilestones } from '../../dates/milestones';
 import { getDateCountdown } from '../../dates/occurrence';
 import { useDateFormatter } from '../../hooks/usePreferences';
+import { useToday } from '../../hooks/useToday';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import SectionHeading from '../common/SectionHeading';
+import { toReferenceCountdown } from './referenceCountdown';
 
 const ICONS_BY_KIND = { birthday: 'sparkles-outline', days: 'sunny-outline' };
 
 export default function MilestoneList({ birthDate, referenceDate, note }) {
   const { t } = useTranslation();
+  const today = useToday();
   const { formatDate } = useDateFormatter();
   return (
     <>
@@ -22,7 +25,11 @@ export default function MilestoneList({ birthDate, referenceDate, note }) {
             leading={<IconTile icon={ICONS_BY_KIND[kind]} tone="amber" />}
             title={t(`age.milestones.${kind}`, { count, ordinal: kind === 'birthday' })}
             details={[formatDate(date, 'short')]}
-            countdown={getDateCountdown(date, referenceDate)}
+            countdown={toReferenceCountdown(
+              getDateCountdown(date, referenceDate),
+              referenceDate,
+              today,
+            )}
           />
         ))}
       </RowGroup>

@@ -9,9 +9,9 @@ import { useToday } from '../../hooks/useToday';
 import { validateBirthDate } from '../../services/birthDateValidation';
 import DateField from '../common/DateField';
 import DeleteDialog from '../common/DeleteDialog';
-import EmptyState from '../common/EmptyState';
 import FormScreen from '../common/FormScreen';
 import AgeResult from './AgeResult';
+import BirthdayPromptCard from './BirthdayPromptCard';
 
 function ClearBirthdayDialog({ onDeleted, onCancel }) {
   const { t } = useTranslation();
@@ -71,8 +71,7 @@ export default function MyBirthdayForm({ savedBirthDate }) {
         onComplete={Keyboard.dismiss}
       />
       {error ? (
-        <EmptyState
-          tiles={[{ icon: 'gift-outline', tone: 'accent' }]}
+        <BirthdayPromptCard
           title={t('age.myBirthday.promptTitle')}
           message={t('age.myBirthday.promptMessage')}
         />

@@ -26,8 +26,8 @@ export default function CardList({
       )}
       ListEmptyComponent={emptyState && <View style={styles.emptyState}>{emptyState}</View>}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={12}
-      windowSize={5}
+      initialNumToRender={10}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset + 24 }]}

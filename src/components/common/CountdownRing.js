@@ -2,23 +2,34 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getYearProgress } from '../../dates/occurrence';
 import { formatCountdown } from '../../i18n/phrases';
+import { useIsCompact } from '../../theme/useIsCompact';
 import AppText from './AppText';
 import Icon from './Icon';
 import YearProgressRing from './YearProgressRing';
 
-export const SMALL_RING_SIZE = 122;
-
-// The `long` variant is for day counts of four digits or more.
-const SMALL_RING = { size: SMALL_RING_SIZE, short: 'title', long: 'value', word: 'value' };
-const LARGE_RING = { size: 180, short: 'display', long: 'title', word: 'title' };
+// Each key but `size` is a text variant. `long` is for day counts of four digits or more.
+const COMPACT_RING = {
+  size: 104,
+  short: 'titleSmall',
+  long: 'heading',
+  word: 'heading',
+  unit: 'tab',
+};
+const SMALL_RING = { size: 122, short: 'title', long: 'value', word: 'value', unit: 'caption' };
+const LARGE_RING = { size: 180, short: 'display', long: 'title', word: 'title', unit: 'caption' };
 const MAX_SHORT_DAY_COUNT = 999;
-const ICONS_BY_STATUS = { today: 'sparkles', ongoing: 'sunny' };
+const ICONS_BY_STATUS = { today: 'sparkles', referenceDay: 'sparkles', ongoing: 'sunny' };
+
+export function useSmallRing() {
+  return useIsCompact() ? COMPACT_RING : SMALL_RING;
+}
 
 /** The year ring with the countdown of `occurrence`, from `getNextOccurrence`, in its center. */
 export default function CountdownRing({ schedule, occurrence, isLarge = false }) {
   const { t } = useTranslation();
   const { status, dayCount } = occurrence;
-  const ring = isLarge ? LARGE_RING : SMALL_RING;
+  const smallRing = useSmallRing();
+  const ring = isLarge ? LARGE_RING : smallRing;
   // The ring has a fixed size, so its text does too; the card repeats the date in scalable text.
   const textProps = { color: 'onGradient', allowFontScaling: false };
 
@@ -40,7 +51,7 @@ export default function CountdownRing({ schedule, occurrence, isLarge = false })
             >
               {t('common.number', { count: dayCount })}
             </AppText>
-            <AppText variant="caption" {...textProps} color="onGradientMuted">
+            <AppText variant={ring.unit} {...textProps} color="onGradientMuted">
               {t(`countdown.ringUnit.${status}`, { count: dayCount })}
             </AppText>
           </>

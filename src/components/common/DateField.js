@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PART_NAMES_BY_ORDER, isEmptyDateParts, readDateParts } from '../../dates/dateEntry';
 import { readDateText } from '../../dates/dateText';
+import { useFocusWithin } from '../../hooks/useFocusWithin';
 import { usePreferences } from '../../hooks/usePreferences';
 import { RADII } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
@@ -32,15 +33,14 @@ export default function DateField({
   const colors = useColors();
   const { dateOrder, dateFormatter } = usePreferences();
   const inputsRef = useRef({});
-  const [isEditing, setIsEditing] = useState(false);
+  const { hasFocus, focusProps } = useFocusWithin();
   const [pasteError, setPasteError] = useState(null);
 
   const partNames = PART_NAMES_BY_ORDER[dateOrder].filter(
     (name) => name !== 'year' || !yearUnknown,
   );
   const reading = readDateParts(value, { yearUnknown });
-  const isReadingErrorHidden =
-    isEmptyDateParts(value) || (isEditing && reading.error?.isIncomplete);
+  const isReadingErrorHidden = isEmptyDateParts(value) || (hasFocus && reading.error?.isIncomplete);
   const visibleError = pasteError ?? error ?? (isReadingErrorHidden ? null : reading.error);
   const spelledDate =
     reading.date && !visibleError
@@ -106,8 +106,7 @@ export default function DateField({
               onChangeText={(text) => handleChangeText(partName, text)}
               onKeyPress={({ nativeEvent }) => handleKeyPress(partName, nativeEvent.key)}
               onSubmitEditing={() => focusNextInput(partName, value)}
-              onFocus={() => setIsEditing(true)}
-              onBlur={() => setIsEditing(false)}
+              {...focusProps}
               style={styles.input}
             />
             <AppText

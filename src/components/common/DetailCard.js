@@ -3,11 +3,18 @@ import AppText from './AppText';
 import CountdownRing from './CountdownRing';
 import GradientCard, { GradientDivider, GradientStat } from './GradientCard';
 
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 /** The gradient card of a detail screen. `stats` is a list of `{value, label}`. */
 export default function DetailCard({ title, subtitle, schedule, occurrence, caption, stats = [] }) {
   return (
     <GradientCard isCelebrating={occurrence.status === 'today'}>
-      <AppText variant="title" color="onGradient" align="center" role="heading">
+      <AppText
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'value' : 'title'}
+        color="onGradient"
+        align="center"
+        role="heading"
+      >
         {title}
       </AppText>
       {Boolean(subtitle) && (

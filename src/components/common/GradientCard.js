@@ -2,8 +2,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { GRADIENTS, GRADIENT_COLORS } from '../../theme/colors';
 import { RADII, SHADOWS } from '../../theme/metrics';
+import { useIsCompact } from '../../theme/useIsCompact';
 import AppText from './AppText';
 
+const MAX_LARGE_FIGURE_LENGTH = 6;
 const GRADIENT_START = { x: 0, y: 0 };
 const GRADIENT_END = { x: 1, y: 1 };
 
@@ -34,7 +36,10 @@ export function GradientStat({ value, label, align, style }) {
 export function GradientFigure({ value, unit }) {
   return (
     <View style={styles.figure}>
-      <AppText variant="display" color="onGradient">
+      <AppText
+        variant={String(value).length > MAX_LARGE_FIGURE_LENGTH ? 'displaySmall' : 'display'}
+        color="onGradient"
+      >
         {value}
       </AppText>
       <AppText variant="heading" color="onGradient">
@@ -45,13 +50,14 @@ export function GradientFigure({ value, unit }) {
 }
 
 export default function GradientCard({ isCelebrating = false, style, children, ...viewProps }) {
+  const isCompact = useIsCompact();
   return (
     <View style={styles.shadow} {...viewProps}>
       <LinearGradient
         colors={isCelebrating ? GRADIENTS.celebration : GRADIENTS.default}
         start={GRADIENT_START}
         end={GRADIENT_END}
-        style={[styles.card, style]}
+        style={[styles.card, isCompact && styles.compactCard, style]}
       >
         {children}
       </LinearGradient>
@@ -62,6 +68,7 @@ export default function GradientCard({ isCelebrating = false, style, children, .
 const styles = StyleSheet.create({
   shadow: { borderRadius: RADII.gradientCard, boxShadow: SHADOWS.card },
   card: { padding: 22, borderRadius: RADII.gradientCard, overflow: 'hidden' },
+  compactCard: { paddingHorizontal: 18 },
   divider: {
     height: 1,
     alignSelf: 'stretch',

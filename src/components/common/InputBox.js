@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     fontFamily: TEXT_VARIANTS.body.fontFamily,
     fontSize: TEXT_VARIANTS.body.fontSize,
   },
-  multilineInput: { minHeight: 96, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
+  multilineInput: { minHeight: 80, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
 });

@@ -1,21 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Chip from '../common/Chip';
 import Field from '../common/Field';
+import SegmentedControl from '../common/SegmentedControl';
 
-function YearChips({ label, years, selectedYear, onSelect }) {
+function YearField({ label, years, selectedYear, onSelect }) {
   return (
     <Field label={label}>
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
-        {years.map((year) => (
-          <Chip
-            key={year}
-            label={String(year)}
-            isSelected={year === selectedYear}
-            onPress={() => onSelect(year)}
-          />
-        ))}
-      </View>
+      <SegmentedControl
+        label={label}
+        options={years.map((year) => ({ value: year, label: String(year) }))}
+        value={selectedYear}
+        onChange={onSelect}
+      />
     </Field>
   );
 }
@@ -25,13 +20,13 @@ export default function YearRangeField({ selectableYears, value, onChange }) {
   const { t } = useTranslation();
   return (
     <>
-      <YearChips
+      <YearField
         label={t('holidays.firstYear')}
         years={selectableYears}
         selectedYear={value.firstYear}
         onSelect={(year) => onChange({ firstYear: year, lastYear: Math.max(year, value.lastYear) })}
       />
-      <YearChips
+      <YearField
         label={t('holidays.lastYear')}
         years={selectableYears}
         selectedYear={value.lastYear}
@@ -42,7 +37,3 @@ export default function YearRangeField({ selectableYears, value, onChange }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-});

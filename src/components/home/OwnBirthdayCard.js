@@ -3,14 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useToday';
 import AgeCard from '../age/AgeCard';
-import AppText from '../common/AppText';
+import BirthdayPromptCard from '../age/BirthdayPromptCard';
 import Button from '../common/Button';
-import { SMALL_RING_SIZE } from '../common/CountdownRing';
-import GradientCard from '../common/GradientCard';
-import Icon from '../common/Icon';
-import RingSplit from '../common/RingSplit';
 import Touchable from '../common/Touchable';
-import YearProgressRing from '../common/YearProgressRing';
 
 function openMyBirthday() {
   router.navigate('/my-birthday');
@@ -28,29 +23,18 @@ export default function OwnBirthdayCard({ birthDate }) {
     );
   }
 
-  const ring = (
-    <YearProgressRing progress={0} size={SMALL_RING_SIZE}>
-      <Icon name="gift-outline" size={34} color="onGradient" />
-    </YearProgressRing>
-  );
   return (
-    <GradientCard>
-      <RingSplit ring={ring}>
-        <AppText variant="title" color="onGradient" style={styles.prompt}>
-          {t('home.prompt')}
-        </AppText>
-      </RingSplit>
+    <BirthdayPromptCard title={t('home.prompt')}>
       <Button
         label={t('home.setBirthday')}
         variant="inverse"
         onPress={openMyBirthday}
         style={styles.button}
       />
-    </GradientCard>
+    </BirthdayPromptCard>
   );
 }
 
 const styles = StyleSheet.create({
-  prompt: { fontSize: 24, lineHeight: 30 },
   button: { marginTop: 18 },
 });

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { getWeekday } from '../../dates/calendarDate';
 import { readDateParts } from '../../dates/dateEntry';
 import { findOffsetDate, readDayCount } from '../../dates/dayOffset';
@@ -41,7 +40,7 @@ function OffsetResult({ date, sign, dayCount }) {
         <GradientOverline>
           {t(sign > 0 ? 'tools.addDays.after' : 'tools.addDays.before', { count: dayCount })}
         </GradientOverline>
-        <AppText variant="display" color="onGradient" style={styles.date}>
+        <AppText variant="displaySmall" color="onGradient">
           {formatDate(date, 'plain')}
         </AppText>
         <AppText variant="heading" color="onGradientMuted">
@@ -106,7 +105,3 @@ export default function DayOffsetCalculator() {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { marginTop: 4, fontSize: 40, lineHeight: 48, letterSpacing: -1 },
-});

@@ -33,7 +33,7 @@ export default {
   myBirthday: {
     title: 'My Birthday',
     promptTitle: 'When were you born?',
-    promptMessage: 'Your exact age, next birthday and milestones appear as you type.',
+    promptMessage: 'Your exact age appears as you type.',
     clear: 'Clear',
     clearConfirm: 'Clear birthday',
     clearTitle: 'Clear your birthday?',

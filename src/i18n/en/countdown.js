@@ -2,6 +2,7 @@ export default {
   upcoming_one: 'in {{count, number}} day',
   upcoming_other: 'in {{count, number}} days',
   today: 'Today',
+  referenceDay: 'That day',
   ongoing: 'Ongoing',
   past_one: '{{count, number}} day ago',
   past_other: '{{count, number}} days ago',
