@@ -68,6 +68,11 @@ export function getLocalDateTime(instant, timeZone) {
   };
 }
 
+/** Returns `YYYY-MM-DDTHH:MM:SSZ`, the format of a timed event's start and end. */
+export function formatInstant(instant) {
+  return `${new Date(instant).toISOString().slice(0, -'.000Z'.length)}Z`;
+}
+
 /** Returns the first instant of `date` in `timeZone`. */
 export function getStartOfDay(date, timeZone) {
   return resolveWallTime(getEpochDay(date) * MILLISECONDS_PER_DAY, (instant) =>

@@ -1,5 +1,5 @@
 import { formatEpochDay, getAnniversary, getEpochDay, splitDate } from '../dates/calendarDate';
-import { MILLISECONDS_PER_DAY } from '../dates/timeZone';
+import { MILLISECONDS_PER_DAY, formatInstant } from '../dates/timeZone';
 import { getChildren, parseComponents } from './components';
 import { readCalendarName, readEvent } from './events';
 import { mapValidItems } from './InvalidValueError';
@@ -59,10 +59,6 @@ function selectNearest(occurrences, today) {
     .sort((left, right) => left.distance - right.distance)
     .slice(0, MAX_EVENT_COUNT)
     .map(({ occurrence }) => occurrence);
-}
-
-function formatInstant(instant) {
-  return `${new Date(instant).toISOString().slice(0, -'.000Z'.length)}Z`;
 }
 
 function formatOccurrence({ event, start, end }) {

@@ -38,6 +38,7 @@ export const MAX_FONT_SCALES = {
   displaySmall: 1.2,
   title: 1.4,
   titleSmall: 1.6,
+  value: 1.7,
   tab: 1.2,
   tabStrong: 1.2,
 };

@@ -5,7 +5,7 @@ import { getNextOccurrence } from '../../dates/occurrence';
 import { useDateFormatter } from '../../hooks/usePreferences';
 import { useToday } from '../../hooks/useToday';
 import { formatAge, formatMonthsAndDays, formatTurningAge } from '../../i18n/phrases';
-import { useIsCompact } from '../../theme/useIsCompact';
+import { useIsCompact } from '../../theme/useLayout';
 import AppText from '../common/AppText';
 import CountdownRing from '../common/CountdownRing';
 import GradientCard, {

@@ -1,5 +1,5 @@
 import AppText from '../common/AppText';
-import { useSmallRing } from '../common/CountdownRing';
+import { useSplitRing } from '../common/CountdownRing';
 import GradientCard from '../common/GradientCard';
 import Icon from '../common/Icon';
 import RingSplit from '../common/RingSplit';
@@ -8,7 +8,7 @@ import YearProgressRing from '../common/YearProgressRing';
 /** Takes the position of the age card while there is no birth date. */
 export default function BirthdayPromptCard({ title, message, children }) {
   const ring = (
-    <YearProgressRing progress={0} size={useSmallRing().size}>
+    <YearProgressRing progress={0} size={useSplitRing().size}>
       <Icon name="gift-outline" size={34} color="onGradient" />
     </YearProgressRing>
   );

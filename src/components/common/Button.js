@@ -4,6 +4,8 @@ import { useColors } from '../../theme/useColors';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
+// A small button shares its line with a title or another button.
+const MAX_SMALL_FONT_SCALE = 1.3;
 const VARIANTS = {
   primary: { background: 'primary', text: 'onPrimary' },
   secondary: { background: 'surfaceMuted', text: 'text' },
@@ -33,7 +35,13 @@ export default function Button({ label, variant = 'primary', isBusy, disabled, o
       ]}
     >
       {isBusy && <ActivityIndicator color={colors[text]} aria-hidden />}
-      <AppText variant="bodyStrong" color={text} align="center" style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={text}
+        align="center"
+        maxFontSizeMultiplier={isSmall ? MAX_SMALL_FONT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getYearProgress } from '../../dates/occurrence';
 import { formatCountdown } from '../../i18n/phrases';
-import { useIsCompact } from '../../theme/useIsCompact';
+import { useIsCompact, useIsStacked } from '../../theme/useLayout';
 import AppText from './AppText';
 import Icon from './Icon';
 import YearProgressRing from './YearProgressRing';
@@ -20,16 +20,19 @@ const LARGE_RING = { size: 180, short: 'display', long: 'title', word: 'title', 
 const MAX_SHORT_DAY_COUNT = 999;
 const ICONS_BY_STATUS = { today: 'sparkles', referenceDay: 'sparkles', ongoing: 'sunny' };
 
-export function useSmallRing() {
-  return useIsCompact() ? COMPACT_RING : SMALL_RING;
+/** Returns the metrics of the ring in a `RingSplit`. */
+export function useSplitRing() {
+  const isCompact = useIsCompact();
+  if (useIsStacked()) return LARGE_RING;
+  return isCompact ? COMPACT_RING : SMALL_RING;
 }
 
 /** The year ring with the countdown of `occurrence`, from `getNextOccurrence`, in its center. */
 export default function CountdownRing({ schedule, occurrence, isLarge = false }) {
   const { t } = useTranslation();
   const { status, dayCount } = occurrence;
-  const smallRing = useSmallRing();
-  const ring = isLarge ? LARGE_RING : smallRing;
+  const splitRing = useSplitRing();
+  const ring = isLarge ? LARGE_RING : splitRing;
   // The ring has a fixed size, so its text does too; the card repeats the date in scalable text.
   const textProps = { color: 'onGradient', allowFontScaling: false };
 

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { GRADIENTS, GRADIENT_COLORS } from '../../theme/colors';
 import { RADII, SHADOWS } from '../../theme/metrics';
-import { useIsCompact } from '../../theme/useIsCompact';
+import { useIsCompact } from '../../theme/useLayout';
 import AppText from './AppText';
 
 const MAX_LARGE_FIGURE_LENGTH = 6;

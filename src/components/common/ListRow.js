@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { formatCountdown, joinSpokenParts } from '../../i18n/phrases';
 import { SIZES } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
-import { useIsCompact } from '../../theme/useIsCompact';
+import { useIsCompact } from '../../theme/useLayout';
 import AppText from './AppText';
 import CountdownPill from './CountdownPill';
 import Icon from './Icon';

@@ -1,11 +1,9 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-
-const MIN_SIDE_BY_SIDE_WIDTH = 300;
+import { StyleSheet, View } from 'react-native';
+import { useIsStacked } from '../../theme/useLayout';
 
 /** Places `ring` beside `children`, or below them when large text needs the whole width. */
 export default function RingSplit({ ring, children }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const isStacked = useIsStacked();
   return (
     <View style={isStacked ? styles.stack : styles.row}>
       <View style={!isStacked && styles.rowText}>{children}</View>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { joinSpokenParts } from '../../i18n/phrases';
 import { SPACING } from '../../theme/metrics';
-import { useIsCompact } from '../../theme/useIsCompact';
+import { useIsCompact } from '../../theme/useLayout';
 import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';

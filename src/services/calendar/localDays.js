@@ -1,11 +1,12 @@
 import chunk from 'lodash/chunk';
 import range from 'lodash/range';
 import { DAYS_PER_WEEK, formatEpochDay, getEpochDay } from '../../dates/calendarDate';
-import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_SECOND, getStartOfDay } from '../../dates/timeZone';
-
-function formatInstant(instant) {
-  return new Date(instant).toISOString().replace('.000Z', 'Z');
-}
+import {
+  MILLISECONDS_PER_DAY,
+  MILLISECONDS_PER_SECOND,
+  formatInstant,
+  getStartOfDay,
+} from '../../dates/timeZone';
 
 /** Intl is slow on Hermes, so a week is only resolved day by day if its UTC offset changes. */
 function listDayStarts(epochDays, timeZone) {
