@@ -42,7 +42,8 @@ function DeleteButton({ testID, onPress }) {
 
 /**
  * A virtualized list of sorted `entries` under month headings, with swipe to delete. `Row` renders
- * one entry and takes `{entry, onPress, onDelete}`.
+ * one entry and takes `{entry, onPress, onDelete}`. Give it a new `key` for a new search or
+ * filter, so that it starts at the top and mounts only its first rows.
  */
 export default function EntryList({ entries, Row, onDelete, header, emptyState }) {
   const colors = useColors();

@@ -51,6 +51,7 @@ export default function FamilyList({ members }) {
       search={search}
     >
       <EntryList
+        key={search.term}
         entries={search.results}
         Row={MemberRow}
         header={highlights}

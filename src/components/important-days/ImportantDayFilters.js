@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IMPORTANT_DAY_TYPES } from '../../services/importantDays';
+import { SPACING } from '../../theme/metrics';
 import Chip, { ChipRow } from '../common/Chip';
 import SegmentedControl from '../common/SegmentedControl';
 
@@ -38,5 +39,5 @@ export default function ImportantDayFilters({ period, onChangePeriod, filters, o
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: 10 },
+  filters: { gap: 10, paddingHorizontal: SPACING.page, paddingVertical: 4 },
 });

@@ -67,17 +67,16 @@ export default function ImportantDayList({ importantDays, period, onChangePeriod
       searchLabel={t('importantDays.search')}
       search={search}
     >
+      <ImportantDayFilters
+        period={period}
+        onChangePeriod={onChangePeriod}
+        filters={filters}
+        onChangeFilters={setFilters}
+      />
       <EntryList
+        key={JSON.stringify([period, filters, search.term])}
         entries={visibleEntries}
         Row={EntryRow}
-        header={
-          <ImportantDayFilters
-            period={period}
-            onChangePeriod={onChangePeriod}
-            filters={filters}
-            onChangeFilters={setFilters}
-          />
-        }
         emptyState={
           <NoResults period={period} isFiltered={isFiltered} onClearFilters={clearFilters} />
         }
