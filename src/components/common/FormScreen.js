@@ -84,7 +84,7 @@ export default function FormScreen({
 }
 
 const styles = StyleSheet.create({
-  buttons: { gap: 4 },
+  buttons: { columnGap: 4 },
   inlineButtons: { flexDirection: 'row-reverse' },
   inlineButton: { flexGrow: 1, flexShrink: 1 },
 });

@@ -60,5 +60,5 @@ export default function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: SPACING.cardGap, paddingHorizontal: SPACING.page, paddingTop: 4 },
-  footer: { gap: 8, paddingHorizontal: SPACING.page, paddingVertical: 10 },
+  footer: { gap: 8, paddingHorizontal: SPACING.page, paddingVertical: 8 },
 });

@@ -2,7 +2,7 @@ import range from 'lodash/range';
 import { splitDate } from '../../dates/calendarDate';
 
 const PAST_YEAR_COUNT = 1;
-const FUTURE_YEAR_COUNT = 4;
+const FUTURE_YEAR_COUNT = 3;
 
 /** Returns `{selectableYears, defaultYears}` for a directory `entry`, in ascending order. */
 export function getYearOptions(entry, today) {
