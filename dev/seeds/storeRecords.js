@@ -17,7 +17,10 @@ export async function storeRecords(context, { birthDate, members = [], important
 
   // One transaction for all records, instead of one for each.
   await context.database.runTransaction(async (connection) => {
-    const batchContext = { ...context, database: { runTransaction: (task) => task(connection) } };
+    const batchContext = {
+      ...context,
+      database: { runStatement: (sql, parameters) => connection.runAsync(sql, parameters) },
+    };
     for (const [index, member] of members.entries()) {
       await saveMember(batchContext, { ...MEMBER_DEFAULTS, id: `member-${index}`, ...member });
     }

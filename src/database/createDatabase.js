@@ -34,6 +34,9 @@ export async function createDatabase(connection) {
         return result;
       }),
 
+    /** A single statement is atomic, so it needs no transaction. */
+    runStatement: (sql, parameters = []) => enqueueTask(() => connection.runAsync(sql, parameters)),
+
     vacuumFile: () => enqueueTask(() => connection.execAsync('VACUUM')),
   };
 }

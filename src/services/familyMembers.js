@@ -53,31 +53,27 @@ export async function hasDuplicateMember({ database }, member) {
 export async function saveMember({ database, clock, createId }, member) {
   assertValidFields(validateMember(member, getToday(clock)));
   const timestamp = new Date(clock.getNow()).toISOString();
-  await database.runTransaction((connection) =>
-    connection.runAsync(
-      `INSERT INTO family_members
+  await database.runStatement(
+    `INSERT INTO family_members
          (id, name, relationship, birth_date, year_unknown, notes, created_at, updated_at)
        VALUES (?, ?, ?, ?, ?, ?, ?, ?)
        ON CONFLICT (id) DO UPDATE SET
          name = excluded.name, relationship = excluded.relationship,
          birth_date = excluded.birth_date, year_unknown = excluded.year_unknown,
          notes = excluded.notes, updated_at = excluded.updated_at`,
-      [
-        member.id ?? createId(),
-        normalizeText(member.name),
-        normalizeText(member.relationship),
-        getStoredBirthDate(member),
-        Number(member.yearUnknown),
-        normalizeText(member.notes),
-        timestamp,
-        timestamp,
-      ],
-    ),
+    [
+      member.id ?? createId(),
+      normalizeText(member.name),
+      normalizeText(member.relationship),
+      getStoredBirthDate(member),
+      Number(member.yearUnknown),
+      normalizeText(member.notes),
+      timestamp,
+      timestamp,
+    ],
   );
 }
 
 export async function deleteMember({ database }, id) {
-  await database.runTransaction((connection) =>
-    connection.runAsync('DELETE FROM family_members WHERE id = ?', [id]),
-  );
+  await database.runStatement('DELETE FROM family_members WHERE id = ?', [id]);
 }

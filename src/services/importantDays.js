@@ -53,33 +53,29 @@ export async function listImportantDays({ database }) {
 export async function saveImportantDay({ database, clock, createId }, importantDay) {
   assertValidFields(validateImportantDay(importantDay));
   const timestamp = new Date(clock.getNow()).toISOString();
-  await database.runTransaction((connection) =>
-    connection.runAsync(
-      `INSERT INTO important_days
+  await database.runStatement(
+    `INSERT INTO important_days
          (id, title, type, date, end_date, repeats_yearly, starred, note, created_at, updated_at)
        VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
        ON CONFLICT (id) DO UPDATE SET
          title = excluded.title, type = excluded.type, date = excluded.date,
          end_date = excluded.end_date, repeats_yearly = excluded.repeats_yearly,
          starred = excluded.starred, note = excluded.note, updated_at = excluded.updated_at`,
-      [
-        importantDay.id ?? createId(),
-        normalizeText(importantDay.title),
-        importantDay.type,
-        importantDay.date,
-        importantDay.endDate,
-        Number(importantDay.repeatsYearly),
-        Number(importantDay.starred),
-        normalizeText(importantDay.note),
-        timestamp,
-        timestamp,
-      ],
-    ),
+    [
+      importantDay.id ?? createId(),
+      normalizeText(importantDay.title),
+      importantDay.type,
+      importantDay.date,
+      importantDay.endDate,
+      Number(importantDay.repeatsYearly),
+      Number(importantDay.starred),
+      normalizeText(importantDay.note),
+      timestamp,
+      timestamp,
+    ],
   );
 }
 
 export async function deleteImportantDay({ database }, id) {
-  await database.runTransaction((connection) =>
-    connection.runAsync('DELETE FROM important_days WHERE id = ?', [id]),
-  );
+  await database.runStatement('DELETE FROM important_days WHERE id = ?', [id]);
 }

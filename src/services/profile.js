@@ -17,6 +17,10 @@ const SELECT_PROFILE = `
     last_country AS lastCountry
   FROM profile`;
 
+export function resolveDateOrder(dateFormat, devicePreferences) {
+  return dateFormat === 'system' ? devicePreferences.dateOrder : dateFormat;
+}
+
 /** `weekStart` is null while it follows the device. */
 export async function getProfile({ database }) {
   const [profile = DEFAULT_PROFILE] = await database.readRows(SELECT_PROFILE);

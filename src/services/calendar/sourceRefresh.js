@@ -2,27 +2,26 @@ import { downloadHolidays } from '../holidays/holidayDownload';
 import { FetchError } from '../http/FetchError';
 import { downloadFeed } from './feedDownload';
 import { storeDownload } from './sourceDownload';
-import { readSource, runStatement } from './sources';
+import { readSource } from './sources';
 
 const DOWNLOADERS_BY_KIND = { ics: downloadFeed, holiday: downloadHolidays };
 
 function recordStart(context, sourceId) {
-  return runStatement(context, "UPDATE calendar_sources SET status = 'refreshing' WHERE id = ?", [
-    sourceId,
-  ]);
+  return context.database.runStatement(
+    "UPDATE calendar_sources SET status = 'refreshing' WHERE id = ?",
+    [sourceId],
+  );
 }
 
 function recordFailure(context, sourceId, errorCode) {
-  return runStatement(
-    context,
+  return context.database.runStatement(
     "UPDATE calendar_sources SET status = 'error', last_error = ? WHERE id = ?",
     [errorCode, sourceId],
   );
 }
 
 function restoreStatus(context, sourceId) {
-  return runStatement(
-    context,
+  return context.database.runStatement(
     "UPDATE calendar_sources SET status = iif(last_error IS NULL, 'ok', 'error') WHERE id = ?",
     [sourceId],
   );
@@ -63,8 +62,7 @@ export async function refreshSource(context, sourceId, { isOffline = false } = {
 
 /** Call at launch: a source is only `refreshing` then if the app was closed during its refresh. */
 export function recoverInterruptedRefreshes(context) {
-  return runStatement(
-    context,
+  return context.database.runStatement(
     "UPDATE calendar_sources SET status = 'error', last_error = ? WHERE status = 'refreshing'",
     ['interrupted'],
   );

@@ -69,14 +69,10 @@ export async function insertSource({ createId }, connection, newSource) {
   return id;
 }
 
-export async function runStatement({ database }, sql, parameters) {
-  await database.runTransaction((connection) => connection.runAsync(sql, parameters));
-}
-
 /** @throws {ValidationError} For the field `name`. */
 export async function renameSource(context, sourceId, name) {
   assertValidFields({ name: validateSourceName(name) });
-  await runStatement(context, 'UPDATE calendar_sources SET name = ? WHERE id = ?', [
+  await context.database.runStatement('UPDATE calendar_sources SET name = ? WHERE id = ?', [
     normalizeText(name),
     sourceId,
   ]);
@@ -86,14 +82,14 @@ export async function setSourceColour(context, sourceId, colour) {
   if (!SOURCE_COLOURS.includes(colour)) {
     throw new RangeError(`colour must be one of ${SOURCE_COLOURS.join(', ')}; got ${colour}`);
   }
-  await runStatement(context, 'UPDATE calendar_sources SET colour = ? WHERE id = ?', [
+  await context.database.runStatement('UPDATE calendar_sources SET colour = ? WHERE id = ?', [
     colour,
     sourceId,
   ]);
 }
 
 export function setSourceVisibility(context, sourceId, visible) {
-  return runStatement(context, 'UPDATE calendar_sources SET visible = ? WHERE id = ?', [
+  return context.database.runStatement('UPDATE calendar_sources SET visible = ? WHERE id = ?', [
     Number(visible),
     sourceId,
   ]);
@@ -101,5 +97,5 @@ export function setSourceVisibility(context, sourceId, visible) {
 
 /** Removes the source and, by cascade, its events. */
 export function removeSource(context, sourceId) {
-  return runStatement(context, 'DELETE FROM calendar_sources WHERE id = ?', [sourceId]);
+  return context.database.runStatement('DELETE FROM calendar_sources WHERE id = ?', [sourceId]);
 }

@@ -77,7 +77,8 @@ export async function refreshDirectory({ database, holidayProviders }) {
     'country',
   );
   await database.runTransaction(async (connection) => {
-    await connection.runAsync('DELETE FROM directory_entries');
-    await insertEntries(connection, entries);
+    const { changes } = await connection.runAsync('DELETE FROM directory_entries');
+    // An empty table means that "Delete all data" ran during the request.
+    if (changes > 0) await insertEntries(connection, entries);
   });
 }

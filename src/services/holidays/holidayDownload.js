@@ -33,10 +33,13 @@ export async function downloadHolidays({ holidayProviders }, source, { signal })
     source.years.map((year) => downloadYear(provider, source, year, signal)),
   );
   const [successes, errors] = partition(results, 'events');
-  const [missing, failures] = partition(errors, ({ error }) => error.code === 'yearUnavailable');
-  if (successes.length === 0) throw (failures[0] ?? missing[0]).error;
+  const [missingResults, failures] = partition(
+    errors,
+    ({ error }) => error.code === 'yearUnavailable',
+  );
+  if (successes.length === 0) throw (failures[0] ?? missingResults[0]).error;
 
-  const missingYears = map(missing, 'year');
+  const missingYears = map(missingResults, 'year');
   return {
     events: successes.flatMap(({ events }) => events),
     replacedUidPrefixes: successes.map(({ year }) => getUidPrefix(year)),

@@ -1,4 +1,5 @@
 import bundledEntries from '../../../assets/holiday-directory.json';
+import { deleteAllData } from '../../../src/services/deleteAllData';
 import {
   listDirectoryEntries,
   refreshDirectory,
@@ -30,6 +31,16 @@ test('restores the bundled directory after its table is emptied', async () => {
   const context = await createRefreshedContext({ country: 'ind' });
 
   await context.connection.execAsync('DELETE FROM directory_entries');
+
+  await expect(listDirectoryEntries(context)).resolves.toEqual(bundledEntries);
+});
+
+test('writes nothing if all data was deleted during a refresh', async () => {
+  const context = await createRefreshedContext({ country: 'ind' });
+
+  const refresh = refreshDirectory(context);
+  await deleteAllData(context);
+  await refresh;
 
   await expect(listDirectoryEntries(context)).resolves.toEqual(bundledEntries);
 });
