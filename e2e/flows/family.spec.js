@@ -73,6 +73,19 @@ test('deletes a member with a swipe, after asking', async ({ page }) => {
   await expect(getButton(page, /^Theo, /)).toHaveCount(0);
 });
 
+test('closes a swiped row on a tap, without opening the member', async ({ page }) => {
+  await openPreview(page, '/family', { seed: 'sample' });
+  const row = getButton(page, /^Theo, /);
+  const getRowPosition = async () => (await row.boundingBox()).x;
+  const closedPosition = await getRowPosition();
+  await swipeLeft(page, row);
+
+  await row.click();
+
+  await expect.poll(getRowPosition).toBeCloseTo(closedPosition, 0);
+  await expect(getButton(page, 'Edit')).toHaveCount(0);
+});
+
 test('scrolls the last row clear of the add button', async ({ page }) => {
   await openPreview(page, '/family', { seed: 'sample' });
   await getButton(page, /^Amara, /).hover();

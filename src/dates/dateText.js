@@ -56,28 +56,35 @@ function readWholeDate(numbers, namedMonth, order) {
   return assignNumbers(numbers, PART_NAMES_BY_ORDER[numberOrder]);
 }
 
+/** Returns the one digit that `digits` has in addition to `previousText`. */
+function findInsertedDigit(digits, previousText) {
+  return Array.from(digits).find((digit, index) => digit !== previousText[index]);
+}
+
 /**
- * Interprets `text`, typed or pasted into the input `partName` of the date field. Returns
+ * Interprets `text`, which replaces `previousText` in the input `partName`. Returns
  * `{changedParts, isPartComplete}`, or `{error}` for a pasted date that cannot be read.
  */
-export function readDateText(text, { partName, order, monthNames }) {
+export function readDateText(text, { partName, previousText, order, monthNames }) {
   const normalizedText = normalizeDigits(text);
   const numbers = normalizedText.match(/\d+/g) ?? [];
   const namedMonth = findMonthByName(normalizedText, monthNames);
   if (namedMonth || numbers.length > 1) return readWholeDate(numbers, namedMonth, order);
 
-  const [digits = ''] = numbers;
-  if (digits.length === COMPACT_DATE_LENGTH) {
-    return readWholeDate(splitCompactDate(digits, order), null, order);
+  const [typedDigits = ''] = numbers;
+  if (typedDigits.length === COMPACT_DATE_LENGTH) {
+    return readWholeDate(splitCompactDate(typedDigits, order), null, order);
   }
-  // One extra digit is a keystroke in a full input; more can only have been pasted.
+  // iOS does not always select a tapped input, so a keystroke in a full one starts it again.
   const partLength = PART_LENGTHS[partName];
-  if (digits.length > partLength + 1) return { error: { code: 'dateUnreadable' } };
+  const isOverflow = previousText.length === partLength && typedDigits.length === partLength + 1;
+  const digits = isOverflow ? findInsertedDigit(typedDigits, previousText) : typedDigits;
+  if (digits.length > partLength) return { error: { code: 'dateUnreadable' } };
 
   const hasNoSecondDigit = partName !== 'year' && Number(digits) > MAX_FIRST_DIGITS[partName];
   const endsWithSeparator = digits !== '' && /[-./ ]$/.test(normalizedText);
   return {
-    changedParts: { [partName]: digits.slice(0, partLength) },
-    isPartComplete: digits.length >= partLength || hasNoSecondDigit || endsWithSeparator,
+    changedParts: { [partName]: digits },
+    isPartComplete: digits.length === partLength || hasNoSecondDigit || endsWithSeparator,
   };
 }

@@ -1,4 +1,4 @@
-import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
 import { importFeed, previewFeed } from '../services/calendar/feedImport';
 import { refreshSource } from '../services/calendar/sourceRefresh';
 import {
@@ -35,17 +35,22 @@ function useFetchMutation(options) {
   return useMutation({ ...options, onSettled });
 }
 
-/** `isRefreshing` also covers a refresh that an earlier mount of the screen started. */
+/** `isRefreshing` and `result` also cover a refresh that an earlier mount of the screen started. */
 export function useRefreshSource(sourceId) {
   const context = useServiceContext();
   const isOffline = useIsOffline();
   const mutationKey = [...CALENDAR_QUERY_KEY, 'refresh', sourceId];
   const mutation = useFetchMutation({
     mutationKey,
+    gcTime: Infinity,
     mutationFn: () => refreshSource(context, sourceId, { isOffline }),
   });
-  const isRefreshing = useIsMutating({ mutationKey }) > 0;
-  return { isRefreshing, result: mutation.data, startRefresh: () => mutation.mutate() };
+  const latestRefresh = useMutationState({ filters: { mutationKey } }).at(-1);
+  return {
+    isRefreshing: latestRefresh?.status === 'pending',
+    result: latestRefresh?.data,
+    startRefresh: () => mutation.mutate(),
+  };
 }
 
 export function usePreviewFeed() {

@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { addDays } from '../dates/calendarDate';
 import { toDateParts } from '../dates/dateEntry';
@@ -57,5 +57,6 @@ export function useTimeZone() {
 export function useTodayDateParts() {
   const today = useToday();
   const [changedParts, setChangedParts] = useState(null);
-  return [changedParts ?? toDateParts(today), setChangedParts];
+  const todayParts = useMemo(() => toDateParts(today), [today]);
+  return [changedParts ?? todayParts, setChangedParts];
 }

@@ -2,8 +2,8 @@ import { readDateParts } from '../../src/dates/dateEntry';
 import { readDateText } from '../../src/dates/dateText';
 import dates from '../../src/i18n/en/dates';
 
-function readText(text, { partName = 'day', order = 'dmy' } = {}) {
-  return readDateText(text, { partName, order, monthNames: dates.months });
+function readText(text, { partName = 'day', order = 'dmy', previousText = '' } = {}) {
+  return readDateText(text, { partName, previousText, order, monthNames: dates.months });
 }
 
 function readTypedDate([day, month, year]) {
@@ -76,6 +76,13 @@ test.each([
 ])('rejects the typed parts %j', (texts, expectedError) => {
   expect(readTypedDate(texts).error).toMatchObject(expectedError);
 });
+
+test.each(['152', '125', '215'])(
+  'starts the full day 15 again when a keystroke makes it %s',
+  (text) => {
+    expect(readText(text, { previousText: '15' }).changedParts).toEqual({ day: '2' });
+  },
+);
 
 test('accepts 29 February with an unknown year', () => {
   const { date } = readDateParts({ day: '29', month: '2', year: '' }, { yearUnknown: true });

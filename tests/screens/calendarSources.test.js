@@ -1,9 +1,16 @@
 import { screen } from 'expo-router/testing-library';
 import { createPartlyUnreadableFeed, createThreeEventFeed } from '../../dev/feeds/sampleFeeds.mjs';
-import { listSources, runStatement } from '../../src/services/calendar/sources';
+import { listSources } from '../../src/services/calendar/sources';
 import { addFeedSource, addFeedSources } from '../support/calendarSources';
 import { renderApp } from '../support/renderApp';
-import { chooseOption, getButton, getInput, pressButton, typeText } from '../support/userActions';
+import {
+  chooseOption,
+  getButton,
+  getInput,
+  openTab,
+  pressButton,
+  typeText,
+} from '../support/userActions';
 
 const FEED_URL = 'https://example.com/a.ics';
 const THREE_EVENTS = createThreeEventFeed('2027-01-10');
@@ -100,6 +107,19 @@ describe('managing a source', () => {
     expect(getButton(/^Choir, ICS feed, 3 events/)).toBeOnTheScreen();
   });
 
+  test('still reports unreadable events after the screen is reopened', async () => {
+    const { context, feeds } = await openActions();
+    feeds[(await listSources(context))[0].url] = createPartlyUnreadableFeed('2027-01-10');
+
+    await pressButton('Refresh');
+    await pressButton('Back');
+    await openTab('Calendar');
+    await pressButton('Choose calendars');
+    await pressButton('Manage calendars');
+
+    expect(screen.getByText("2 events couldn't be read and are left out.")).toBeOnTheScreen();
+  });
+
   test('keeps its events when a refresh fails', async () => {
     await openActions();
 
@@ -149,7 +169,7 @@ describe('managing a source', () => {
     await renderApp('/calendar-sources', {
       async prepare(context) {
         await addChoir(context);
-        await runStatement(context, "UPDATE calendar_sources SET status = 'refreshing'");
+        await context.database.runStatement("UPDATE calendar_sources SET status = 'refreshing'");
       },
     });
 

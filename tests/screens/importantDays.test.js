@@ -142,6 +142,18 @@ describe('editor', () => {
     expect(listButtonNames(ROW_PATTERN)).toEqual(['Deadline, Wed 20 Jan, in 10 days']);
   });
 
+  test('shows a new day that the active filter would hide', async () => {
+    await renderDays('/important-days');
+    await toggleCheckbox('Starred');
+    await pressButton('Add an important day');
+
+    typeText('Title', 'Hike');
+    typeDate('Date', '2027-01-12');
+    await pressButton('Save');
+
+    expect(listRowTitles()).toContain('Hike');
+  });
+
   test('opens Past after saving a day that is over', async () => {
     await renderApp('/important-day/form?date=2027-01-03');
 

@@ -33,7 +33,7 @@ export function toggleSwitch(name) {
 }
 
 export function openTab(name) {
-  return pressElement(screen.getByRole('tab', { name }));
+  return pressElement(screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name }));
 }
 
 export function getInput(label) {

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useColors } from '../../theme/useColors';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
+
+// iOS has no accessibility trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 // "Important Days" gets a wider share so that it fits on a 320-point screen.
 export const TABS = {
@@ -32,7 +35,7 @@ export default function TabBar({ state, navigation, insets }) {
     return (
       <Touchable
         key={route.key}
-        role="tab"
+        role={TAB_ROLE}
         aria-label={t(labelKey)}
         aria-selected={isSelected}
         onPress={handlePress}

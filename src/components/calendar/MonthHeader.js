@@ -19,13 +19,7 @@ export default function MonthHeader({ date, onShiftMonth }) {
           label={t('calendar.previousMonth')}
           onPress={() => onShiftMonth(-1)}
         />
-        <AppText
-          variant="heading"
-          role="heading"
-          align="center"
-          aria-live="polite"
-          style={styles.fill}
-        >
+        <AppText variant="heading" role="heading" align="center" style={styles.fill}>
           {dateFormatter.formatMonthAndYear(date)}
         </AppText>
         <IconButton

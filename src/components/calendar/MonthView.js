@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { getMonthRange } from '../../dates/calendarDate';
 import { getDateCountdown } from '../../dates/occurrence';
 import { combineQueries } from '../../hooks/combineQueries';
@@ -41,15 +42,18 @@ function EmptyDay({ date }) {
 export default function MonthView({ profile, members, importantDays, selectedDate, onSelectDate }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { formatNearDate } = useDateFormatter();
+  const { formatMonthAndYear, formatNearDate } = useDateFormatter();
   const { firstDate, lastDate } = getMonthRange(selectedDate);
   const monthQuery = useSourcesByDate(firstDate, lastDate);
   const dayQuery = useDayEvents(selectedDate);
 
+  const items = useMemo(
+    () => listCalendarItems({ profile, members, importantDays }),
+    [profile, members, importantDays],
+  );
   const monthEntries = useMemo(
-    () =>
-      listRangeEntries(listCalendarItems({ profile, members, importantDays }), firstDate, lastDate),
-    [profile, members, importantDays, firstDate, lastDate],
+    () => listRangeEntries(items, firstDate, lastDate),
+    [items, firstDate, lastDate],
   );
   const sourcesByDate = monthQuery.data;
   const dotTonesByDate = useMemo(
@@ -65,8 +69,9 @@ export default function MonthView({ profile, members, importantDays, selectedDat
     (monthOffset) => {
       const month = getMonthRange(firstDate, monthOffset);
       onSelectDate(month.firstDate <= today && today <= month.lastDate ? today : month.firstDate);
+      AccessibilityInfo.announceForAccessibility(formatMonthAndYear(month.firstDate));
     },
-    [firstDate, onSelectDate, today],
+    [firstDate, formatMonthAndYear, onSelectDate, today],
   );
 
   const agenda = {

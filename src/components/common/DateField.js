@@ -34,7 +34,9 @@ export default function DateField({
   const { dateOrder, dateFormatter } = usePreferences();
   const inputsRef = useRef({});
   const { hasFocus, focusProps } = useFocusWithin();
-  const [pasteError, setPasteError] = useState(null);
+  // The error of an unreadable paste, which applies only to the `value` that it left unchanged.
+  const [failedPaste, setFailedPaste] = useState(null);
+  const pasteError = failedPaste?.value === value ? failedPaste.error : null;
 
   const partNames = PART_NAMES_BY_ORDER[dateOrder].filter(
     (name) => name !== 'year' || !yearUnknown,
@@ -52,7 +54,7 @@ export default function DateField({
   }));
 
   function changeParts(parts) {
-    setPasteError(null);
+    setFailedPaste(null);
     onChange(parts);
   }
 
@@ -68,9 +70,14 @@ export default function DateField({
 
   function handleChangeText(partName, text) {
     const { monthNames } = dateFormatter;
-    const result = readDateText(text, { partName, order: dateOrder, monthNames });
+    const result = readDateText(text, {
+      partName,
+      previousText: value[partName],
+      order: dateOrder,
+      monthNames,
+    });
     if (result.error) {
-      setPasteError(result.error);
+      setFailedPaste({ error: result.error, value });
       return;
     }
     const parts = { ...value, ...result.changedParts };
@@ -120,13 +127,15 @@ export default function DateField({
             </AppText>
           </View>
         ))}
-        <DatePickerButton
-          label={label}
-          date={reading.date}
-          isBirthDate={isBirthDate}
-          yearUnknown={yearUnknown}
-          onSelect={changeParts}
-        />
+        {/* A native picker always shows a year. */}
+        {!yearUnknown && (
+          <DatePickerButton
+            label={label}
+            date={reading.date}
+            isBirthDate={isBirthDate}
+            onSelect={changeParts}
+          />
+        )}
       </View>
       {spelledDate && summary && (
         <View accessible style={[styles.summary, { backgroundColor: colors.tints.accent }]}>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { LEAP_YEAR, replaceYear, toDateParts } from '../../dates/dateEntry';
+import { toDateParts } from '../../dates/dateEntry';
 import { useDependencies } from '../../dependencies';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useToday } from '../../hooks/useToday';
@@ -14,21 +14,14 @@ import Touchable from './Touchable';
 const MIN_PICKER_DATE = '1900-01-01';
 const MAX_PICKER_DATE = '2100-12-31';
 
-function getPickerRange({ date, today, isBirthDate, yearUnknown }) {
-  if (yearUnknown) {
-    return {
-      date: replaceYear(date ?? today, LEAP_YEAR),
-      minDate: replaceYear(MIN_PICKER_DATE, LEAP_YEAR),
-      maxDate: replaceYear(MAX_PICKER_DATE, LEAP_YEAR),
-    };
-  }
+function getPickerRange({ date, today, isBirthDate }) {
   const maxDate = isBirthDate ? today : MAX_PICKER_DATE;
   const isInRange = date !== null && date >= MIN_PICKER_DATE && date <= maxDate;
   return { date: isInRange ? date : today, minDate: MIN_PICKER_DATE, maxDate };
 }
 
 /** Opens the device's picker at `date`, and passes the chosen date parts to `onSelect`. */
-export default function DatePickerButton({ label, date, isBirthDate, yearUnknown, onSelect }) {
+export default function DatePickerButton({ label, date, isBirthDate, onSelect }) {
   const { t } = useTranslation();
   const colors = useColors();
   const today = useToday();
@@ -43,7 +36,7 @@ export default function DatePickerButton({ label, date, isBirthDate, yearUnknown
 
   function handleSelect(selectedDate) {
     setIsOpen(false);
-    onSelect(toDateParts(selectedDate, { yearUnknown }));
+    onSelect(toDateParts(selectedDate));
   }
 
   return (
@@ -57,10 +50,10 @@ export default function DatePickerButton({ label, date, isBirthDate, yearUnknown
       </Touchable>
       {isOpen && (
         <DatePicker
-          {...getPickerRange({ date, today, isBirthDate, yearUnknown })}
+          {...getPickerRange({ date, today, isBirthDate })}
           title={label}
           weekStart={weekStart}
-          startsOnYear={isBirthDate && !yearUnknown && date === null}
+          startsOnYear={isBirthDate && date === null}
           onSelect={handleSelect}
           onClose={() => setIsOpen(false)}
         />

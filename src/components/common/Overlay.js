@@ -1,4 +1,4 @@
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../theme/useColors';
@@ -22,7 +22,7 @@ export default function Overlay({ onClose, children }) {
         aria-hidden
         accessible={false}
         tabIndex={-1}
-        onPress={onClose}
+        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>

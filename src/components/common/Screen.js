@@ -17,6 +17,7 @@ export default function Screen({
   footer,
   hasTabBar = false,
   isScrollable = true,
+  focusedInputMargin = FOCUSED_INPUT_MARGIN,
   children,
 }) {
   const colors = useColors();
@@ -29,7 +30,7 @@ export default function Screen({
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
+          bottomOffset={footerHeight + focusedInputMargin}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           style={styles.fill}

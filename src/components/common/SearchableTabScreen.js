@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { SPACING } from '../../theme/metrics';
 import IconButton from './IconButton';
 import Screen from './Screen';
@@ -10,6 +11,7 @@ import TabHeader from './TabHeader';
 export default function SearchableTabScreen({ title, subtitle, searchLabel, search, children }) {
   const { t } = useTranslation();
   const isOpen = search.query !== null;
+  useAndroidBack(isOpen, () => search.setQuery(null));
 
   const header = (
     <>

@@ -58,9 +58,18 @@ export default function EntryList({ entries, Row, onDelete, header, emptyState }
     [entries, formatMonth, today],
   );
   const listRef = useRef(null);
+  const openRowIdRef = useRef(null);
   useScrollToTop(listRef);
 
+  function handleRowClosed(id) {
+    if (openRowIdRef.current === id) openRowIdRef.current = null;
+  }
+
   function renderSwipeRow({ item: entry, index, section }, swipeRowsById) {
+    // A tap on a row that shows its Delete button only closes it.
+    function handlePress() {
+      if (openRowIdRef.current !== entry.id) openEntry(entry);
+    }
     function requestDelete() {
       swipeRowsById[entry.id].closeRow();
       onDelete(entry);
@@ -75,7 +84,7 @@ export default function EntryList({ entries, Row, onDelete, header, emptyState }
         style={StyleSheet.flatten(getCardStyle(colors, index, section.data.length))}
       >
         <DeleteButton testID={`delete-${entry.title}`} onPress={requestDelete} />
-        <Row entry={entry} onPress={() => openEntry(entry)} onDelete={requestDelete} />
+        <Row entry={entry} onPress={handlePress} onDelete={requestDelete} />
       </SwipeRow>
     );
   }
@@ -88,6 +97,10 @@ export default function EntryList({ entries, Row, onDelete, header, emptyState }
       sections={sections}
       keyExtractor={(entry) => entry.id}
       renderItem={renderSwipeRow}
+      onRowOpen={(id) => {
+        openRowIdRef.current = id;
+      }}
+      onRowDidClose={handleRowClosed}
       ListHeaderComponent={header}
       emptyState={emptyState}
       bottomInset={SIZES.floatingButton + SPACING.cardGap}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOnIncrease } from '../../hooks/useOnIncrease';
 import { useSearch } from '../../hooks/useSearch';
 import { useToday } from '../../hooks/useToday';
 import { listSortedEntries, toMemberItem } from '../../services/entries';
@@ -27,6 +28,8 @@ export default function FamilyList({ members }) {
     [members, today],
   );
   const search = useSearch(entries, getMemberSearchText);
+  // A new member that the search hid would look like a failed save.
+  useOnIncrease(members.length, () => search.setQuery(null));
 
   const highlights = search.isActive ? null : (
     <>

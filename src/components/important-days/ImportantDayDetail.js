@@ -23,7 +23,7 @@ function ImportantDayFacts({ entry: { record, occurrence } }) {
   const { formatDate } = useDateFormatter();
   const { startDate, endDate, status, dayCount, yearCount } = occurrence;
   const lastDayCountdown = getDateCountdown(endDate, today);
-  const length = countDays(startDate, endDate) + 1;
+  const durationDayCount = countDays(startDate, endDate) + 1;
 
   return (
     <RowGroup>
@@ -44,10 +44,10 @@ function ImportantDayFacts({ entry: { record, occurrence } }) {
         />
       )}
       <ValueRow label={t('importantDays.detail.date')} value={formatDate(startDate, 'short')} />
-      {length > 1 && (
+      {durationDayCount > 1 && (
         <ValueRow
           label={t('importantDays.detail.length')}
-          value={t('dates.days', { count: length })}
+          value={t('dates.days', { count: durationDayCount })}
         />
       )}
       {record.repeatsYearly && (

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOnIncrease } from '../../hooks/useOnIncrease';
 import { useSearch } from '../../hooks/useSearch';
 import { useToday } from '../../hooks/useToday';
 import { listSortedEntries, toImportantDayItem } from '../../services/entries';
@@ -59,6 +60,8 @@ export default function ImportantDayList({ importantDays, period, onChangePeriod
     setFilters(NO_FILTERS);
     search.setQuery(null);
   }
+  // A new day that the filters hid would look like a failed save.
+  useOnIncrease(importantDays.length, clearFilters);
 
   return (
     <SearchableTabScreen

@@ -3,7 +3,7 @@ import { usePreferences } from '../../hooks/usePreferences';
 import { useUpdateProfile } from '../../hooks/useProfile';
 import { useToday } from '../../hooks/useToday';
 import { createDateFormatter } from '../../i18n/dateFormatter';
-import { DATE_FORMATS, WEEK_STARTS } from '../../services/profile';
+import { DATE_FORMATS, WEEK_STARTS, resolveDateOrder } from '../../services/profile';
 import ChoiceRow from '../common/ChoiceRow';
 import Notice from '../common/Notice';
 import RowGroup from '../common/RowGroup';
@@ -17,7 +17,7 @@ export default function PreferenceSections({ profile }) {
   const updateProfile = useUpdateProfile();
 
   function formatExample(dateFormat) {
-    const dateOrder = dateFormat === 'system' ? device.dateOrder : dateFormat;
+    const dateOrder = resolveDateOrder(dateFormat, device);
     return createDateFormatter({ t, dateOrder, today }).formatDate(today, 'short');
   }
 

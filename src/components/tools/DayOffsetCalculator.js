@@ -20,6 +20,9 @@ import TextField from '../common/TextField';
 import ValueRow from '../common/ValueRow';
 import ToolPrompt from './ToolPrompt';
 
+// The result stays visible between the day count and the keyboard.
+const RESULT_CARD_HEIGHT = 160;
+
 function OffsetResult({ date, sign, dayCount }) {
   const { t } = useTranslation();
   const today = useToday();
@@ -78,7 +81,11 @@ export default function DayOffsetCalculator() {
   );
 
   return (
-    <StackScreen title={t('tools.addDays.title')} footer={saveButton}>
+    <StackScreen
+      title={t('tools.addDays.title')}
+      footer={saveButton}
+      focusedInputMargin={RESULT_CARD_HEIGHT}
+    >
       <DateField label={t('tools.addDays.startDate')} value={startParts} onChange={setStartParts} />
       <SegmentedControl
         label={t('tools.addDays.direction')}

@@ -1,0 +1,18 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isEnabled` and the screen is focused, Android's Back calls `onBack` instead of leaving. */
+export function useAndroidBack(isEnabled, onBack) {
+  const isActive = useIsFocused() && isEnabled && Platform.OS === 'android';
+  const handleBack = useEffectEvent(() => {
+    onBack();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isActive) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBack);
+    return () => subscription.remove();
+  }, [isActive]);
+}
