@@ -42,7 +42,7 @@ export function createDateFormatter({ t, dateOrder, uses24HourClock, today }) {
   }
 
   /** Writes one day in `style`, and several days as a range without weekdays. */
-  function formatRange({ startDate, endDate }, style) {
+  function formatDateRange({ startDate, endDate }, style) {
     if (startDate === endDate) return formatNearDate(startDate, style);
     const omitsYear = isYearImplied(startDate) && isYearImplied(endDate);
     if (omitsYear && startDate.slice(0, -2) === endDate.slice(0, -2)) {
@@ -77,7 +77,7 @@ export function createDateFormatter({ t, dateOrder, uses24HourClock, today }) {
     shortWeekdayNames,
     formatDate,
     formatNearDate,
-    formatRange,
+    formatDateRange,
     formatMonth,
     formatMonthAndYear,
     formatTime,

@@ -27,7 +27,7 @@ test.each([
   ['2027-12-28', '2028-01-03', '28 Dec – 3 Jan'],
   ['2030-02-12', '2030-02-16', '12 Feb 2030 – 16 Feb 2030'],
 ])('writes the range %s to %s', (startDate, endDate, expectedText) => {
-  expect(createFormatter().formatRange({ startDate, endDate }, 'short')).toBe(expectedText);
+  expect(createFormatter().formatDateRange({ startDate, endDate }, 'short')).toBe(expectedText);
 });
 
 test.each([

@@ -16,14 +16,14 @@ import ImportWarnings from './ImportWarnings';
 function PreviewRow({ event }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { formatRange, formatTime } = useDateFormatter();
+  const { formatDateRange, formatTime } = useDateFormatter();
   const span = getEventSpan(event, useTimeZone());
   return (
     <ListRow
       leading={<IconTile icon="calendar-outline" tone="blue" />}
       title={formatEventTitle(t, event)}
       details={[
-        joinDetails([formatRange(span, 'short'), span.startTime && formatTime(span.startTime)]),
+        joinDetails([formatDateRange(span, 'short'), span.startTime && formatTime(span.startTime)]),
       ]}
       countdown={getCountdown(span, today)}
     />

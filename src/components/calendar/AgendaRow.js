@@ -25,7 +25,7 @@ function describeEntry(formatContext, entry) {
   if (kind === 'importantDay') {
     const details = [
       formatYearCount(t, entry) ?? t(`importantDays.types.${record.type}`),
-      occurrence.startDate !== occurrence.endDate && dateFormatter.formatRange(occurrence),
+      occurrence.startDate !== occurrence.endDate && dateFormatter.formatDateRange(occurrence),
     ];
     return { title: record.title, details };
   }

@@ -28,7 +28,7 @@ export default function CalendarEventDetail({ event }) {
         subtitle={t(`sources.kinds.${event.source.kind}`)}
         schedule={schedule}
         occurrence={occurrence}
-        caption={dateFormatter.formatRange(occurrence, 'long')}
+        caption={dateFormatter.formatDateRange(occurrence, 'long')}
       />
       <RowGroup>
         <ValueRow

@@ -8,8 +8,8 @@ import EntryTile from './EntryTile';
 /** A row with the date and countdown of `entry`. */
 export default function EntryRow({ entry, onPress, onDelete }) {
   const { t } = useTranslation();
-  const { formatRange } = useDateFormatter();
-  const details = [formatYearCount(t, entry), formatRange(entry.occurrence, 'short')];
+  const { formatDateRange } = useDateFormatter();
+  const details = [formatYearCount(t, entry), formatDateRange(entry.occurrence, 'short')];
   return (
     <ListRow
       leading={<EntryTile entry={entry} />}

@@ -69,7 +69,7 @@ function ImportantDayFacts({ entry: { record, occurrence } }) {
 export default function ImportantDayDetail({ importantDay }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { formatRange } = useDateFormatter();
+  const { formatDateRange } = useDateFormatter();
   const saveImportantDay = useSaveImportantDay();
   const entry = toNextEntry(toImportantDayItem(importantDay), today);
   const { id, title, type, starred, note } = importantDay;
@@ -98,7 +98,7 @@ export default function ImportantDayDetail({ importantDay }) {
         subtitle={formatYearCount(t, entry) ?? t(`importantDays.types.${type}`)}
         schedule={entry.schedule}
         occurrence={entry.occurrence}
-        caption={formatRange(entry.occurrence, 'long')}
+        caption={formatDateRange(entry.occurrence, 'long')}
       />
       <ImportantDayFacts entry={entry} />
       {note !== '' && <NoteCard label={t('importantDays.editor.note')} text={note} />}
