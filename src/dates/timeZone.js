@@ -84,3 +84,8 @@ export function getStartOfDay(date, timeZone) {
 export function getToday(clock) {
   return getLocalDateTime(clock.getNow(), clock.getTimeZone()).date;
 }
+
+/** Returns the current instant of `clock` as an ISO 8601 string. */
+export function getTimestamp(clock) {
+  return new Date(clock.getNow()).toISOString();
+}

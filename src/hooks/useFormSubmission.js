@@ -3,11 +3,11 @@ import { useDiscardGuard } from './useDiscardGuard';
 
 /** Runs the save of a form once at a time, reports its failure and guards unsaved changes. */
 export function useFormSubmission(isDirty) {
-  const discardGuard = useDiscardGuard(isDirty);
   const [status, setStatus] = useState('idle');
   // Refs, because a second tap can arrive before the next render, or while the screen animates out.
   const isRunningRef = useRef(false);
   const hasLeftRef = useRef(false);
+  const discardGuard = useDiscardGuard(isDirty, hasLeftRef);
 
   return {
     discardGuard,
@@ -28,7 +28,6 @@ export function useFormSubmission(isDirty) {
     /** Calls `navigateAway` without asking about unsaved changes. */
     leaveForm(navigateAway) {
       hasLeftRef.current = true;
-      discardGuard.allowLeave();
       navigateAway();
     },
   };

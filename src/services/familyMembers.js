@@ -1,5 +1,5 @@
 import { UNKNOWN_YEAR, replaceYear } from '../dates/dateEntry';
-import { getToday } from '../dates/timeZone';
+import { getTimestamp, getToday } from '../dates/timeZone';
 import { validateBirthDate } from './birthDateValidation';
 import { foldText } from './textSearch';
 import { normalizeText, validateText } from './textValidation';
@@ -52,7 +52,7 @@ export async function hasDuplicateMember({ database }, member) {
  */
 export async function saveMember({ database, clock, createId }, member) {
   assertValidFields(validateMember(member, getToday(clock)));
-  const timestamp = new Date(clock.getNow()).toISOString();
+  const timestamp = getTimestamp(clock);
   await database.runStatement(
     `INSERT INTO family_members
          (id, name, relationship, birth_date, year_unknown, notes, created_at, updated_at)

@@ -1,4 +1,5 @@
 import { countDays, getAnniversary, isValidDate, splitDate } from '../dates/calendarDate';
+import { getTimestamp } from '../dates/timeZone';
 import { normalizeText, validateText } from './textValidation';
 import { assertValidFields } from './ValidationError';
 
@@ -52,7 +53,7 @@ export async function listImportantDays({ database }) {
  */
 export async function saveImportantDay({ database, clock, createId }, importantDay) {
   assertValidFields(validateImportantDay(importantDay));
-  const timestamp = new Date(clock.getNow()).toISOString();
+  const timestamp = getTimestamp(clock);
   await database.runStatement(
     `INSERT INTO important_days
          (id, title, type, date, end_date, repeats_yearly, starred, note, created_at, updated_at)

@@ -15,7 +15,7 @@ import InputBox from './InputBox';
 /**
  * The app's one date input. `value` is `{day, month, year}` as typed; read it with
  * `readDateParts`. The field spells out the date, in a box together with `summary` if there is one.
- * `onComplete(date)` runs when the user finishes a valid date in the last input.
+ * `onComplete` runs when the user finishes a valid date in the last input.
  */
 export default function DateField({
   ref,
@@ -64,8 +64,7 @@ export default function DateField({
       inputsRef.current[nextPartName].focus();
       return;
     }
-    const { date } = readDateParts(parts, { yearUnknown });
-    if (date) onComplete?.(date);
+    if (readDateParts(parts, { yearUnknown }).date) onComplete?.();
   }
 
   function handleChangeText(partName, text) {

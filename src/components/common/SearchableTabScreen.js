@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { SPACING } from '../../theme/metrics';
 import IconButton from './IconButton';
-import Screen from './Screen';
 import SearchField from './SearchField';
-import TabHeader from './TabHeader';
+import TabScreen from './TabScreen';
 
 /** A tab around a list, whose header opens the `search` from `useSearch`. */
 export default function SearchableTabScreen({ title, subtitle, searchLabel, search, children }) {
@@ -13,15 +12,16 @@ export default function SearchableTabScreen({ title, subtitle, searchLabel, sear
   const isOpen = search.query !== null;
   useAndroidBack(isOpen, () => search.setQuery(null));
 
-  const header = (
-    <>
-      <TabHeader title={title} subtitle={subtitle}>
-        <IconButton
-          icon={isOpen ? 'close' : 'search-outline'}
-          label={isOpen ? t('common.closeSearch') : searchLabel}
-          onPress={() => search.setQuery(isOpen ? null : '')}
-        />
-      </TabHeader>
+  const toggleButton = (
+    <IconButton
+      icon={isOpen ? 'close' : 'search-outline'}
+      label={isOpen ? t('common.closeSearch') : searchLabel}
+      onPress={() => search.setQuery(isOpen ? null : '')}
+    />
+  );
+
+  return (
+    <TabScreen title={title} subtitle={subtitle} actions={toggleButton} isScrollable={false}>
       {isOpen && (
         <View style={styles.search}>
           <SearchField
@@ -32,13 +32,8 @@ export default function SearchableTabScreen({ title, subtitle, searchLabel, sear
           />
         </View>
       )}
-    </>
-  );
-
-  return (
-    <Screen hasTabBar isScrollable={false} header={header}>
       {children}
-    </Screen>
+    </TabScreen>
   );
 }
 

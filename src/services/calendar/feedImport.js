@@ -1,4 +1,4 @@
-import { getToday } from '../../dates/timeZone';
+import { getTimestamp, getToday } from '../../dates/timeZone';
 import { normalizeText } from '../textValidation';
 import { assertValidFields } from '../ValidationError';
 import { downloadFeed } from './feedDownload';
@@ -28,7 +28,7 @@ function suggestName(feedName, url) {
 /** `events` must be sorted by `start`. */
 function listNextEvents(events, clock) {
   const today = getToday(clock);
-  const now = new Date(clock.getNow()).toISOString();
+  const now = getTimestamp(clock);
   return events
     .filter(({ start, end, allDay }) => (end ?? start) >= (allDay ? today : now))
     .slice(0, PREVIEW_EVENT_COUNT);

@@ -10,6 +10,7 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
+import { getTimestamp } from '../../dates/timeZone';
 import { normalizeText } from '../textValidation';
 import { readSource } from './sources';
 
@@ -70,7 +71,7 @@ export async function storeDownload(context, connection, sourceId, download) {
       JSON.stringify(mergeYears(storedSource.years, years)),
       errorCode ? 'error' : 'ok',
       errorCode,
-      new Date(context.clock.getNow()).toISOString(),
+      getTimestamp(context.clock),
       sourceId,
     ],
   );
